@@ -1,0 +1,10 @@
+import type { Unsubscribe } from '../domain/types';
+
+/** iOS's transient `inactive` state counts as `foreground`. */
+export type LifecycleState = 'foreground' | 'background';
+
+export interface AppLifecycle {
+  getState(): LifecycleState;
+  /** Calls `listener` only when the state changes. */
+  subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
+}
