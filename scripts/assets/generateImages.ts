@@ -8,6 +8,7 @@ import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 import {
   type ImageSource,
+  readEmojiSet,
   readImageSources,
   resolveEmojiReferences,
 } from './imageSources';
@@ -15,7 +16,7 @@ import { GENERATED_DIRECTORY, IMAGES_DIRECTORY } from './paths';
 import { writeFileIfChanged } from './writeFileIfChanged';
 
 const IMAGE_PIXELS = 512;
-const WEBP_OPTIONS = { quality: 80, alphaQuality: 90, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 78, alphaQuality: 70, smartSubsample: true };
 const HASHES_PATH = path.join(GENERATED_DIRECTORY, 'imageHashes.json');
 
 type HashesByKey = Record<string, string>;
@@ -36,12 +37,19 @@ async function readStoredHashes(): Promise<HashesByKey> {
     : {};
 }
 
-async function renderImage(source: ImageSource): Promise<void> {
-  const svg = await resolveEmojiReferences(source);
-  await sharp(Buffer.from(svg))
-    .resize(IMAGE_PIXELS, IMAGE_PIXELS)
-    .webp(WEBP_OPTIONS)
-    .toFile(getImagePath(source.key));
+async function renderImages(sources: ImageSource[]): Promise<void> {
+  const emojiSet = readEmojiSet();
+  const semaphore = new Semaphore(availableParallelism());
+  await Promise.all(
+    sources.map(source =>
+      semaphore.runExclusive(() =>
+        sharp(Buffer.from(resolveEmojiReferences(source, emojiSet)))
+          .resize(IMAGE_PIXELS, IMAGE_PIXELS)
+          .webp(WEBP_OPTIONS)
+          .toFile(getImagePath(source.key)),
+      ),
+    ),
+  );
 }
 
 async function removeUnlistedImages(sources: ImageSource[]): Promise<void> {
@@ -67,12 +75,9 @@ export async function generateImages(): Promise<number> {
       hashes[key] !== storedHashes[key] || !existsSync(getImagePath(key)),
   );
 
-  const semaphore = new Semaphore(availableParallelism());
-  await Promise.all(
-    staleSources.map(source =>
-      semaphore.runExclusive(() => renderImage(source)),
-    ),
-  );
+  if (staleSources.length > 0) {
+    await renderImages(staleSources);
+  }
   await removeUnlistedImages(sources);
   await writeFileIfChanged(HASHES_PATH, Buffer.from(JSON.stringify(hashes)));
   return staleSources.length;

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { IconifyJSON } from '@iconify-json/fluent-emoji';
 import interfaceImages from '../../src/assets/stock/interfaceImages.json';
 import itemImages from '../../src/assets/stock/items.json';
 import { DRAWINGS_DIRECTORY } from './paths';
@@ -46,16 +47,20 @@ export function readImageSources(): ImageSource[] {
     }));
 }
 
-/** Defines a `<symbol>` for each `#emoji-<name>` that `source` refers to. */
-export async function resolveEmojiReferences({
-  key,
-  svg,
-}: ImageSource): Promise<string> {
-  // Imported on demand: the icon set is 100 MB of JSON.
-  const { icons: iconSet } = await import('@iconify-json/fluent-emoji');
+/** Parses 100 MB of JSON, so call it only when an image must be rendered. */
+export function readEmojiSet(): IconifyJSON {
+  const filePath = require.resolve('@iconify-json/fluent-emoji/icons.json');
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+/** Defines a `<symbol>` for each `#emoji-<name>` that the source refers to. */
+export function resolveEmojiReferences(
+  { key, svg }: ImageSource,
+  emojiSet: IconifyJSON,
+): string {
   const emojiNames = new Set(svg.match(EMOJI_REFERENCE_PATTERN));
   const symbols = [...emojiNames].map(emojiName => {
-    const icon = iconSet.icons[emojiName];
+    const icon = emojiSet.icons[emojiName];
     if (icon === undefined) {
       throw new Error(
         `Image "${key}" refers to unknown Fluent Emoji "${emojiName}"`,
