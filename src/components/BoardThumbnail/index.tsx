@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { getStockImageId } from '../../domain/stockIds';
+import type { BoardType } from '../../domain/types';
+import { radii, useTheme } from '../../theme';
+import { GradientFill } from '../GradientFill';
+import { Picture } from '../Picture';
+
+interface BoardThumbnailProps {
+  type: BoardType;
+  /** Null shows the type's own picture. */
+  imageId: string | null;
+  pictureSize: number;
+  /** Sets the size of the tinted tile. */
+  style: StyleProp<ViewStyle>;
+}
+
+const TYPE_IMAGE_KEYS: Record<BoardType, string> = {
+  schedule: 'ui_sun',
+  waiting: 'wait',
+  feelings: 'happy',
+  scale: 'ui_thermometer',
+};
+
+/** A board's picture on the tint of its type. */
+export function BoardThumbnail({
+  type,
+  imageId,
+  pictureSize,
+  style,
+}: BoardThumbnailProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.tile, style]}>
+      <GradientFill stops={colors.boardTints[type]} />
+      <Picture
+        imageId={imageId ?? getStockImageId(TYPE_IMAGE_KEYS[type])}
+        size={pictureSize}
+        tile="never"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    borderRadius: radii.md,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** One option of a filter or a set of presets. */
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      <AppText
+        variant="captionStrong"
+        color={isSelected ? 'onContrast' : 'text'}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chip: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    justifyContent: 'center',
+    minHeight: touchTargets.adult,
+    minWidth: touchTargets.button,
+    paddingHorizontal: spacing.md,
+  },
+  selected: { backgroundColor: colors.contrast, borderColor: colors.contrast },
+}));

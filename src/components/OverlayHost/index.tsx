@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, type ModalProps, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useOverlayStore } from '../../store/overlayStore';
+import { Toast } from '../Toast';
+
+const ORIENTATIONS: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
+
+/**
+ * Shows the top `Overlay`, and the toast above it. All overlays share one
+ * `Modal` because iOS refuses to present a second one, which would hide
+ * "Time's up" behind an open dialog.
+ */
+export function OverlayHost(): ReactNode {
+  const { t } = useTranslation();
+  const entries = useOverlayStore(state => state.entries);
+  const topEntry =
+    entries.filter(entry => entry.isUrgent).at(-1) ?? entries.at(-1);
+  if (!topEntry) {
+    return <Toast />;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('common.appName')}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={topEntry.onClose}
+    >
+      <GestureHandlerRootView>
+        {entries.map(entry => (
+          <View
+            key={entry.id}
+            tabIndex={-1}
+            onAccessibilityEscape={entry.onClose}
+            style={entry === topEntry ? styles.visible : styles.hidden}
+          >
+            {entry.content}
+          </View>
+        ))}
+        <Toast />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1, outlineWidth: 0 },
+  hidden: { display: 'none' },
+});

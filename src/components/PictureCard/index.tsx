@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import {
+  createThemedStyles,
+  getCardStyle,
+  spacing,
+  touchTargets,
+} from '../../theme';
+import { getSpokenLabel } from '../../utils/getSpokenLabel';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Picture } from '../Picture';
+import { Touchable } from '../Touchable';
+
+interface PictureCardProps {
+  label: string;
+  imageId: string | null;
+  pictureSize: number;
+  role?: 'button' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LARGE_LABEL_PICTURE_SIZE = 56;
+
+/** A picture above its label, which a child or an adult picks. */
+export const PictureCard = memo(function PictureCard({
+  label,
+  imageId,
+  pictureSize,
+  role = 'radio',
+  isSelected = false,
+  onPress,
+  style,
+}: PictureCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      label={getSpokenLabel({ label, imageId })}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={[styles.card, isSelected && styles.selected, style]}
+    >
+      <Picture imageId={imageId} size={pictureSize} />
+      {label !== '' && (
+        <AppText
+          variant={
+            pictureSize >= LARGE_LABEL_PICTURE_SIZE ? 'label' : 'captionStrong'
+          }
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
+      {isSelected && <Badge icon={Check} />}
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    ...getCardStyle(colors),
+    alignItems: 'center',
+    gap: spacing.xs,
+    justifyContent: 'center',
+    minHeight: touchTargets.child,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  selected: {
+    backgroundColor: colors.accentSurface,
+    borderColor: colors.contrast,
+    boxShadow: `0px 0px 0px 2px ${colors.contrast}`,
+  },
+  label: { alignSelf: 'stretch' },
+}));

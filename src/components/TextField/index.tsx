@@ -1,0 +1,116 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { countCharacters } from '../../domain/text';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  touchTargets,
+  typography,
+  useTheme,
+} from '../../theme';
+import { AppText } from '../AppText';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
+  label: string;
+  value: string;
+  /** Shows a counter near the limit. Typed text is never cut off. */
+  characterLimit: number;
+  error?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+const COUNTER_THRESHOLD = 0.75;
+
+export function TextField({
+  label,
+  value,
+  characterLimit,
+  error,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = countCharacters(value.trim());
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <AppText
+          variant="captionStrong"
+          color="textSecondary"
+          style={styles.fill}
+        >
+          {label}
+        </AppText>
+        {length >= characterLimit * COUNTER_THRESHOLD && (
+          <AppText
+            variant="caption"
+            color={length > characterLimit ? 'danger' : 'textSecondary'}
+          >
+            {length}/{characterLimit}
+          </AppText>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        value={value}
+        disableFullscreenUI
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+        {...inputProps}
+      />
+      {error ? (
+        <View role="alert" aria-live="polite" style={styles.row}>
+          <CircleAlert color={colors.danger} size={16} />
+          <AppText variant="captionStrong" color="danger" style={styles.fill}>
+            {error}
+          </AppText>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: { gap: spacing.sm },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  fill: { flex: 1 },
+  input: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    color: colors.text,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    minHeight: touchTargets.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  multiline: {
+    maxHeight: 160,
+    minHeight: 96,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+  focused: {
+    borderColor: colors.text,
+    outlineColor: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+}));

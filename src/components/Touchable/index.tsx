@@ -1,0 +1,65 @@
+import { type ReactNode, useRef, useState } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { createThemedStyles } from '../../theme';
+
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'role' | 'onFocus' | 'onBlur'
+> {
+  /** What a screen reader says. */
+  label: string;
+  role: 'button' | 'link' | 'tab' | 'radio' | 'checkbox' | 'switch';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a label, press feedback and a focus ring. */
+export function Touchable({
+  label,
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const styles = useStyles();
+  const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
+  // A mouse click also moves the focus, but needs no ring.
+  const isPointerDown = useRef(false);
+
+  return (
+    <Pressable
+      aria-label={label}
+      disabled={disabled}
+      onPointerDown={() => {
+        isPointerDown.current = true;
+      }}
+      onFocus={() => setHasKeyboardFocus(!isPointerDown.current)}
+      onBlur={() => {
+        isPointerDown.current = false;
+        setHasKeyboardFocus(false);
+      }}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+        hasKeyboardFocus && styles.focused,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+  focused: {
+    outlineColor: colors.focus,
+    outlineOffset: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 3,
+  },
+}));

@@ -1,0 +1,71 @@
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import type { BoardItem, VisibleStepCount } from './types';
+
+const DAILY_RESET_HOUR = 3;
+
+export type StepProgress = Pick<BoardItem, 'done' | 'doneAt' | 'isSkipped'>;
+
+export const NO_PROGRESS: StepProgress = {
+  done: false,
+  doneAt: null,
+  isSkipped: false,
+};
+export const SKIPPED_PROGRESS: StepProgress = {
+  ...NO_PROGRESS,
+  isSkipped: true,
+};
+
+export function getDoneProgress(now: number): StepProgress {
+  return { done: true, doneAt: now, isSkipped: false };
+}
+
+export function isStepFinished(step: BoardItem): boolean {
+  return step.done || step.isSkipped;
+}
+
+export interface ScheduleView {
+  /** Undefined when every step is finished. */
+  currentStep: BoardItem | undefined;
+  /** The visible steps after `currentStep`; skipped ones stay, crossed out. */
+  nextSteps: BoardItem[];
+  /** Done steps, and skipped steps that the routine has passed. */
+  finishedSteps: BoardItem[];
+}
+
+/** `steps` must be sorted by `position`. */
+export function getScheduleView(
+  steps: readonly BoardItem[],
+  visibleStepCount: VisibleStepCount,
+): ScheduleView {
+  const currentIndex = steps.findIndex(step => !isStepFinished(step));
+  if (currentIndex === -1) {
+    return { currentStep: undefined, nextSteps: [], finishedSteps: [...steps] };
+  }
+  const laterSteps = steps.slice(currentIndex + 1);
+  return {
+    currentStep: steps[currentIndex],
+    // "Then" is a promise, so First/Then never offers a skipped step.
+    nextSteps:
+      visibleStepCount === null
+        ? laterSteps.filter(step => !step.done)
+        : laterSteps
+            .filter(step => !isStepFinished(step))
+            .slice(0, visibleStepCount - 1),
+    finishedSteps: steps.filter(
+      (step, index) =>
+        step.done ||
+        (step.isSkipped && (index < currentIndex || visibleStepCount !== null)),
+    ),
+  };
+}
+
+/** The latest 03:00 local time that is not after `now`. */
+export function getRoutineDayStart(now: number): number {
+  const today = startOfDay(now);
+  const todayStart = setHours(today, DAILY_RESET_HOUR).getTime();
+  return todayStart <= now
+    ? todayStart
+    : setHours(subDays(today, 1), DAILY_RESET_HOUR).getTime();
+}

@@ -1,0 +1,38 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Adapters } from '../../adapters';
+import { openServices, type Services } from '../../services';
+import { useThemeStore } from '../../store/themeStore';
+import { logError } from '../../utils/logError';
+import { profileKeys, settingsKeys } from './queryKeys';
+
+/** Opens the services and loads what the first frame needs. */
+export async function launchApp(
+  adapters: Adapters,
+  queryClient: QueryClient,
+): Promise<Services> {
+  const services = await openServices(adapters);
+  const [settings] = await Promise.all([
+    queryClient.fetchQuery({
+      queryKey: settingsKeys.all,
+      queryFn: services.settings.getSettings,
+      gcTime: Infinity,
+    }),
+    queryClient.fetchQuery({
+      queryKey: profileKeys.all,
+      queryFn: services.profiles.listProfiles,
+      gcTime: Infinity,
+    }),
+    // Boards must stay usable on a full device, so these failures do not stop the launch.
+    services.schedules
+      .applyDailyResets()
+      .catch((error: unknown) => logError('applyDailyResets', error)),
+    services.database
+      .write(({ drafts }) => drafts.releaseOrphanedMedia())
+      .catch((error: unknown) => logError('releaseOrphanedMedia', error)),
+    services.transfers
+      .removeTemporaryDirectories()
+      .catch((error: unknown) => logError('removeTemporaryDirectories', error)),
+  ]);
+  useThemeStore.setState({ preference: settings.theme });
+  return services;
+}

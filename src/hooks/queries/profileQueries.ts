@@ -1,0 +1,49 @@
+import {
+  type UseMutationResult,
+  useMutation,
+  useSuspenseQuery,
+} from '@tanstack/react-query';
+import type { ChildProfile } from '../../domain/types';
+import type { ProfileOptions } from '../../services/profileService';
+import { useServices } from '../useServices';
+import { ALL_QUERIES, profileKeys } from './queryKeys';
+import { useSettings } from './settingsQueries';
+
+/** Loaded at launch, so it never suspends. */
+export function useProfiles(): ChildProfile[] {
+  const { profiles } = useServices();
+  return useSuspenseQuery({
+    queryKey: profileKeys.all,
+    queryFn: profiles.listProfiles,
+  }).data;
+}
+
+export function useCurrentProfile(): ChildProfile {
+  const profiles = useProfiles();
+  const { currentProfileId } = useSettings();
+  // The two queries refetch separately, so they can disagree for one render.
+  const profile =
+    profiles.find(({ id }) => id === currentProfileId) ?? profiles[0];
+  if (!profile) {
+    throw new Error('The child_profiles table is empty');
+  }
+  return profile;
+}
+
+export function useSaveProfile(
+  profileId: string | null,
+): UseMutationResult<string, Error, ProfileOptions> {
+  const { profiles } = useServices();
+  return useMutation({
+    mutationFn: options => profiles.saveProfile(profileId, options),
+    meta: { invalidates: [profileKeys.all] },
+  });
+}
+
+export function useDeleteProfile(): UseMutationResult<void, Error, string> {
+  const { profiles } = useServices();
+  return useMutation({
+    mutationFn: profileId => profiles.deleteProfile(profileId),
+    meta: { invalidates: [ALL_QUERIES] },
+  });
+}

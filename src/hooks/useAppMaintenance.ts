@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useThemeStore } from '../store/themeStore';
+import { useSettings } from './queries/settingsQueries';
+import { useDailyResetCheck } from './useDailyResetCheck';
+import { useOnResume } from './useOnResume';
+import { useServices } from './useServices';
+
+/** Lets Home's first queries run before the sweep. */
+const LAUNCH_SWEEP_DELAY_MS = 2000;
+
+/** App-wide work that belongs to no screen. */
+export function useAppMaintenance(): void {
+  const { media } = useServices();
+  const { theme } = useSettings();
+
+  useOnResume(useDailyResetCheck());
+
+  useEffect(() => useThemeStore.setState({ preference: theme }), [theme]);
+
+  useEffect(() => {
+    const timeout = setTimeout(media.sweepUnreferenced, LAUNCH_SWEEP_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [media]);
+}

@@ -1,0 +1,34 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  maxWidths,
+  SHORT_LAYOUT_HEIGHT,
+  spacing,
+  WIDE_LAYOUT_WIDTH,
+} from '../theme';
+
+export interface Layout {
+  /** The width inside a page's safe area and side padding. */
+  contentWidth: number;
+  /** The window's height inside the safe area. */
+  height: number;
+  fontScale: number;
+  isWide: boolean;
+  isShort: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isShort = height < SHORT_LAYOUT_HEIGHT;
+  return {
+    contentWidth:
+      Math.min(width - insets.left - insets.right, maxWidths.page) -
+      2 * spacing.md,
+    height: height - insets.top - insets.bottom,
+    fontScale,
+    // A small phone on its side has no height to stack the columns in.
+    isWide: width >= WIDE_LAYOUT_WIDTH || (isShort && width > height),
+    isShort,
+  };
+}

@@ -1,0 +1,78 @@
+import type { AudioPlayer } from '../adapters/audioPlayer';
+import type { MediaSource } from '../domain/types';
+import { logError, runDetached } from '../utils/logError';
+import type { MediaService } from './mediaService';
+
+export interface Playback {
+  /** Resolves after the last sound or an interruption. Never rejects. */
+  result: Promise<'ended' | 'stopped' | 'failed'>;
+  /** Has no effect once another playback has started. */
+  stop(): void;
+}
+
+/** One sound plays at a time: a new playback stops the previous one. */
+export interface AudioService {
+  /** Plays the clips in order and skips null ids. Ignored during an alert. */
+  playClips(audioIds: readonly (string | null)[]): Playback;
+  /** Plays `sources` in order. `playClips` cannot interrupt them. */
+  playAlert(sources: readonly MediaSource[]): Playback;
+}
+
+export function createAudioService(
+  player: AudioPlayer,
+  media: MediaService,
+): AudioService {
+  let current: { isAlert: boolean } | null = null;
+
+  function startPlayback(
+    sources: readonly MediaSource[],
+    isAlert: boolean,
+  ): Playback {
+    const playback = { isAlert };
+    current = playback;
+
+    async function playSources(): Playback['result'] {
+      let hasFailed = false;
+      for (const source of sources) {
+        try {
+          await player.play(source);
+        } catch (error) {
+          hasFailed = true;
+          logError('AudioPlayer.play', error);
+        }
+        if (current !== playback) {
+          return 'stopped';
+        }
+      }
+      current = null;
+      return hasFailed ? 'failed' : 'ended';
+    }
+
+    if (sources.length === 0) {
+      runDetached('AudioPlayer.stop', player.stop());
+    }
+    return {
+      result: playSources(),
+      stop() {
+        if (current === playback) {
+          current = null;
+          runDetached('AudioPlayer.stop', player.stop());
+        }
+      },
+    };
+  }
+
+  return {
+    playClips(audioIds) {
+      if (current?.isAlert) {
+        return { result: Promise.resolve('stopped'), stop: () => undefined };
+      }
+      const sources = audioIds.flatMap(
+        audioId =>
+          (audioId === null ? null : media.getSource('audio', audioId)) ?? [],
+      );
+      return startPlayback(sources, false);
+    },
+    playAlert: sources => startPlayback(sources, true),
+  };
+}

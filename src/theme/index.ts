@@ -1,0 +1,5 @@
+export type { ColorName, GradientStops } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export * from './metrics';
+export { getCardStyle } from './surfaces';
+export { ThemeProvider, useTheme } from './ThemeProvider';
