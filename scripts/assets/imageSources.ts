@@ -31,7 +31,8 @@ function createEmojiSvg(emojiName: string): string {
 }
 
 export function readImageSources(): ImageSource[] {
-  const sharedDefinitions = readDrawing('shared/definitions');
+  const sharedDefinitions =
+    readDrawing('shared/palette') + readDrawing('shared/symbols');
   const groups: EmojiNamesByKey[] = [
     ...Object.values(itemImages),
     interfaceImages,
