@@ -1,0 +1,111 @@
+import {
+  type ForwardedRef,
+  type ReactElement,
+  type ReactNode,
+  useRef,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, {
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { CARD_GAP, spacing } from '../../theme';
+import { moveElement } from '../../utils/moveElement';
+import {
+  DRAG_HANDLE_WIDTH,
+  type RowContent,
+  SortableRow,
+} from '../SortableRow';
+
+interface SortableListProps<Item> {
+  items: Item[];
+  getRowContent(item: Item): RowContent;
+  /** Must update `items` at once, or the dropped row jumps back. */
+  onReorder(items: Item[]): void;
+  /** These two scroll with the rows. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** `useBottomInset()` on a screen without a footer. */
+  bottomInset?: number;
+  ref?: ForwardedRef<FlatList<Item>>;
+}
+
+/** Only a touch in the column of handles can drag; any other one scrolls. */
+const DRAG_AREA = { left: 0, width: spacing.md + DRAG_HANDLE_WIDTH };
+const DRAG_ACTIVATION_DISTANCE = 5;
+/** Critically damped and short: the list reports a drop only once the spring rests. */
+const DRAG_SPRING = {
+  mass: 1,
+  stiffness: 900,
+  damping: 60,
+  energyThreshold: 1e-4,
+};
+
+/** Rows that are reordered by their handles or menus. Fills a `Screen` that does not scroll. */
+export function SortableList<Item extends { id: string }>({
+  items,
+  getRowContent,
+  onReorder,
+  header,
+  footer,
+  bottomInset = spacing.md,
+  ref,
+}: SortableListProps<Item>): ReactNode {
+  const dragTranslation = useRef<SharedValue<number>>(null);
+
+  function renderRow({
+    item,
+    drag,
+    isActive,
+  }: RenderItemParams<Item>): ReactNode {
+    const index = items.indexOf(item);
+    return (
+      <View style={styles.cell}>
+        <SortableRow
+          {...getRowContent(item)}
+          index={index}
+          rowCount={items.length}
+          isDragging={isActive}
+          onDragStart={drag}
+          onMove={targetIndex =>
+            onReorder(moveElement(items, index, targetIndex))
+          }
+        />
+      </View>
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      ref={ref}
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      dragHitSlop={DRAG_AREA}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={DRAG_SPRING}
+      onAnimValInit={({ touchTranslate }) => {
+        dragTranslation.current = touchTranslate;
+      }}
+      // The list keeps the translation of a pan that moved no row, and would apply it to the next drag.
+      onDragBegin={() => dragTranslation.current?.set(0)}
+      onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      containerStyle={styles.container}
+      style={styles.list}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  // Without a positioning context of its own, the scroll offset stays out of the rows' measurements.
+  list: { position: 'static', transform: [] },
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  cell: { paddingBottom: CARD_GAP },
+});
