@@ -16,7 +16,7 @@ import { GENERATED_DIRECTORY, IMAGES_DIRECTORY } from './paths';
 import { writeFileIfChanged } from './writeFileIfChanged';
 
 const IMAGE_PIXELS = 512;
-const WEBP_OPTIONS = { quality: 78, alphaQuality: 70, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 86, alphaQuality: 80, smartSubsample: true };
 const HASHES_PATH = path.join(GENERATED_DIRECTORY, 'imageHashes.json');
 
 type HashesByKey = Record<string, string>;

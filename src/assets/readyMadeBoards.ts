@@ -8,11 +8,11 @@ import type {
   SizeLevels,
 } from '../domain/types';
 import { i18n } from '../i18n';
+import { READY_MADE_DEFINITIONS } from './stock/readyMadeDefinitions';
 import {
   type BoardDefinition,
-  READY_MADE_DEFINITIONS,
   STARTER_DEFINITIONS,
-} from './stock/boardDefinitions';
+} from './stock/starterDefinitions';
 import { getStockContent } from './stock/stockContent';
 
 const DEFAULT_WAIT_SECONDS = 300;

@@ -1,74 +1,13 @@
 import { getStockImageId } from '../../domain/stockIds';
-import type { BoardOptions, BoardType } from '../../domain/types';
 import type strings from '../../locales/en.json';
-
-/** A board whose items are listed by catalog key, in order. */
-export interface BoardDefinition extends Partial<
-  Pick<
-    BoardOptions,
-    'resetPolicy' | 'waitSeconds' | 'waitImageId' | 'finishImageId'
-  >
-> {
-  type: BoardType;
-  steps?: string[];
-  choices?: string[];
-  feelings?: string[];
-  helpers?: string[];
-}
+import {
+  type BoardDefinition,
+  STARTER_DEFINITIONS,
+} from './starterDefinitions';
 
 interface ReadyMadeDefinition extends BoardDefinition {
   key: keyof typeof strings.readyMade;
 }
-
-export const STARTER_DEFINITIONS: Record<BoardType, BoardDefinition> = {
-  schedule: {
-    type: 'schedule',
-    steps: ['wake_up', 'breakfast', 'brush_teeth', 'get_dressed', 'shoes_on'],
-  },
-  waiting: {
-    type: 'waiting',
-    choices: ['read', 'draw', 'puzzle', 'bubbles', 'music', 'cuddle'],
-  },
-  feelings: {
-    type: 'feelings',
-    feelings: [
-      'happy',
-      'sad',
-      'angry',
-      'worried',
-      'scared',
-      'excited',
-      'calm',
-      'tired',
-      'hungry',
-      'hurt',
-      'too_loud',
-      'not_sure',
-    ],
-    helpers: [
-      'deep_breaths',
-      'count_to_ten',
-      'headphones',
-      'cuddle',
-      'take_a_break',
-      'hug',
-      'squeeze_ball',
-      'quiet_corner',
-      'glass_of_water',
-    ],
-  },
-  scale: {
-    type: 'scale',
-    feelings: ['happy', 'sad', 'angry', 'worried', 'tired', 'not_sure'],
-    helpers: [
-      'deep_breaths',
-      'count_to_ten',
-      'headphones',
-      'cuddle',
-      'take_a_break',
-    ],
-  },
-};
 
 export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   {
@@ -90,7 +29,6 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
-      'bath',
       'pajamas',
       'brush_teeth',
       'toilet',
