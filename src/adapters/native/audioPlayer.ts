@@ -1,0 +1,63 @@
+import { Mutex } from 'async-mutex';
+import { Sound } from 'react-native-nitro-sound';
+import type { MediaSource } from '../../domain/types';
+import type { AudioPlayer } from '../audioPlayer';
+import { locateAsset } from './bundledAsset';
+import { getFilePath, isFileUri } from './fileUri';
+
+/** Must equal `applicationId` in android/app/build.gradle. */
+const ANDROID_APPLICATION_ID = 'app.daybird';
+
+type ResolvePlayback = (outcome: 'ended' | 'stopped') => void;
+
+function getPlayerUri(source: MediaSource): string {
+  if (source.kind === 'file') {
+    return source.path;
+  }
+  const location = locateAsset(source.asset);
+  if (location.kind === 'androidResource') {
+    return `android.resource://${ANDROID_APPLICATION_ID}/raw/${location.name}`;
+  }
+  // The iOS player crashes on a file URI that it cannot parse.
+  return isFileUri(location.uri) ? getFilePath(location.uri) : location.uri;
+}
+
+/**
+ * On iOS each start selects the `playback` audio session, so a sound is audible
+ * with the ringer switch off, and returns to the speaker after a recording.
+ */
+export function createAudioPlayer(): AudioPlayer {
+  // The library runs calls on thread pools, where a stop can overtake a start.
+  const mutex = new Mutex();
+  let resolveCurrent: ResolvePlayback | null = null;
+
+  function replaceCurrent(resolveNext: ResolvePlayback | null): void {
+    resolveCurrent?.('stopped');
+    resolveCurrent = resolveNext;
+  }
+
+  async function startPlayback(
+    source: MediaSource,
+    resolve: ResolvePlayback,
+  ): Promise<void> {
+    await Sound.stopPlayer();
+    if (resolveCurrent === resolve) {
+      // Replaces the previous listener; the library holds only one.
+      Sound.addPlaybackEndListener(() => resolve('ended'));
+      await Sound.startPlayer(getPlayerUri(source));
+    }
+  }
+
+  return {
+    play(source) {
+      return new Promise((resolve, reject) => {
+        replaceCurrent(resolve);
+        mutex.runExclusive(() => startPlayback(source, resolve)).catch(reject);
+      });
+    },
+    async stop() {
+      replaceCurrent(null);
+      await mutex.runExclusive(() => Sound.stopPlayer());
+    },
+  };
+}

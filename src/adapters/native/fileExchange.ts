@@ -1,0 +1,76 @@
+import {
+  errorCodes,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import type { TemporaryFile } from '../../domain/types';
+import type { ExternalFile, FileExchange } from '../fileExchange';
+import { hasErrorCode } from './errorCode';
+import { fileStorage } from './fileStorage';
+import { getFileName, getFilePath, getFileUri, isFileUri } from './fileUri';
+import { createOpenedFileSubscriber } from './openedFiles';
+
+/** The picker rejects on cancel; this returns null instead. */
+async function runPicker<Result>(
+  openPicker: () => Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await openPicker();
+  } catch (error) {
+    if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function pickFile(): Promise<ExternalFile | null> {
+  const documents = await runPicker(() => pick({ type: types.allFiles }));
+  return documents && { uri: documents[0].uri };
+}
+
+/** blob-util streams a content URI, but does not decode a file URI. */
+function copyExternalFile(
+  { uri }: ExternalFile,
+  targetPath: string,
+): Promise<void> {
+  const source = isFileUri(uri) ? getFilePath(uri) : uri;
+  return fileStorage.copyFile(source, targetPath);
+}
+
+async function shareFile({ path, mime }: TemporaryFile): Promise<boolean> {
+  const { success } = await Share.open({
+    url: getFileUri(path),
+    type: mime,
+    failOnCancel: false,
+  });
+  return success;
+}
+
+async function saveFile({ path, mime }: TemporaryFile): Promise<boolean> {
+  const documents = await runPicker(() =>
+    saveDocuments({
+      sourceUris: [getFileUri(path)],
+      fileName: getFileName(path),
+      // For application/zip, Android would save "name.cwboard.zip".
+      mimeType: mime === 'application/zip' ? 'application/octet-stream' : mime,
+      copy: true,
+    }),
+  );
+  if (documents?.[0].error) {
+    throw new Error(`Saving ${path} failed: ${documents[0].error}`);
+  }
+  return documents !== null;
+}
+
+export function createFileExchange(): FileExchange {
+  return {
+    pickFile,
+    subscribeToOpenedFiles: createOpenedFileSubscriber(),
+    copyExternalFile,
+    shareFile,
+    saveFile,
+  };
+}

@@ -1,0 +1,51 @@
+import notifee, {
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import type { Unsubscribe } from '../../domain/types';
+import { runDetached } from '../../utils/logError';
+import { createBufferedEmitter } from './bufferedEmitter';
+
+// Module state, because Android can start the runtime for an event alone,
+// before any adapter exists.
+const pressedIds = createBufferedEmitter<string>();
+const reportedPressKeys = new Set<string>();
+
+/**
+ * One press can arrive both as an event and as the initial notification. A
+ * board reuses its id, so the scheduled timestamp tells its presses apart.
+ */
+function reportPress({ id, data }: Notification): void {
+  const pressKey = `${id}@${data?.timestamp}`;
+  if (id !== undefined && !reportedPressKeys.has(pressKey)) {
+    reportedPressKeys.add(pressKey);
+    pressedIds.emit(id);
+  }
+}
+
+async function handleEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS && detail.notification) {
+    reportPress(detail.notification);
+  }
+}
+
+async function reportLaunchPress(): Promise<void> {
+  const launch = await notifee.getInitialNotification();
+  if (launch) {
+    reportPress(launch.notification);
+  }
+}
+
+/** The entry point calls this once, outside any component. */
+export function registerNotificationHandlers(): void {
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+}
+
+export function subscribeToPresses(
+  listener: (id: string) => void,
+): Unsubscribe {
+  runDetached('Reading the launch notification', reportLaunchPress());
+  return pressedIds.subscribe(listener);
+}

@@ -1,0 +1,21 @@
+import { AppState } from 'react-native';
+import { appLifecycle } from '../../../src/adapters/native/appLifecycle';
+
+function collectStates(statuses: string[]) {
+  AppState.currentState = 'active';
+  const states: string[] = [];
+  appLifecycle.subscribe(state => states.push(state));
+  const [, emitStatus] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  statuses.forEach(status => emitStatus(status));
+  return states;
+}
+
+test('reports leaving and returning once each', () => {
+  expect(
+    collectStates(['inactive', 'background', 'inactive', 'active']),
+  ).toEqual(['background', 'foreground']);
+});
+
+test('reports nothing for an iOS system dialog', () => {
+  expect(collectStates(['inactive', 'active'])).toEqual([]);
+});

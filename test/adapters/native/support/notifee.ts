@@ -1,0 +1,48 @@
+/**
+ * Loads the adapter on Notifee's real JavaScript, validators included, with
+ * only the native module mocked. Notifee reads the platform once, at import.
+ */
+export function loadNotifeeAdapter(os: 'android' | 'ios') {
+  jest.resetModules();
+  const {
+    AppRegistry,
+    DeviceEventEmitter,
+    NativeModules,
+    Platform,
+  } = require('react-native');
+  Platform.OS = os;
+  const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  const native = {
+    ANDROID_API_LEVEL: 34,
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    createChannel: jest.fn().mockResolvedValue(undefined),
+    createTriggerNotification: jest.fn().mockResolvedValue(undefined),
+    isChannelBlocked: jest.fn().mockResolvedValue(false),
+    getInitialNotification: jest.fn().mockResolvedValue(null),
+    getNotificationSettings: jest
+      .fn()
+      .mockResolvedValue({ authorizationStatus: 1, android: { alarm: 1 } }),
+  };
+  NativeModules.NotifeeApiModule = native;
+
+  const {
+    notificationScheduler,
+  } = require('../../../../src/adapters/native/notificationScheduler');
+  require('../../../../src/adapters/native/notificationPresses').registerNotificationHandlers();
+
+  const eventName = 'app.notifee.notification-event';
+  return {
+    native,
+    notifee: require('@notifee/react-native'),
+    scheduler: notificationScheduler,
+    emitForegroundEvent: (event: object) =>
+      DeviceEventEmitter.emit(eventName, event),
+    emitAndroidBackgroundEvent: (event: object) => {
+      const [, createTask] = registerHeadlessTask.mock.calls.find(
+        ([name]) => name === eventName,
+      );
+      return createTask()(event);
+    },
+  };
+}
