@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+
+    <!-- Libraries declare it; only a debug build needs it, to reach Metro. -->
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
