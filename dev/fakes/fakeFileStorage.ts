@@ -81,6 +81,10 @@ export class FakeFileStorage extends WriteFaults implements FileStorage {
     return strFromU8(this.readBytes(path));
   }
 
+  async readPrefix(path: string, byteCount: number): Promise<string> {
+    return String.fromCharCode(...this.readBytes(path).subarray(0, byteCount));
+  }
+
   async writeText(path: string, text: string): Promise<void> {
     await this.writeBytes(path, strToU8(text));
   }
