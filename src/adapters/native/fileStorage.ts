@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { StorageFullError } from '../../domain/errors';
+import { createId } from '../../utils/createId';
 import type { FileStorage } from '../fileStorage';
 import { hasErrorCode } from './errorCode';
 import { getFileUri } from './fileUri';
@@ -114,6 +115,18 @@ export const fileStorage: FileStorage = {
   removePath,
   readText(path) {
     return fs.readFile(path, 'utf8');
+  },
+  async readPrefix(path, byteCount) {
+    // readFile has no range, and the file can be gigabytes long.
+    const slicePath = `${fs.dirs.CacheDir}/prefix-${createId()}`;
+    await writeNewFile(slicePath, () =>
+      fs.slice(path, slicePath, 0, byteCount),
+    );
+    try {
+      return await readBinaryString(slicePath);
+    } finally {
+      await removePath(slicePath);
+    }
   },
   async writeText(path, text) {
     // Android writes in place, so a failure would destroy the previous text.

@@ -101,3 +101,14 @@ test('keeps the previous text when a write fails', async () => {
   await expect(fileStorage.writeText('/draft', 'new')).rejects.toThrow();
   expect([...disk.files]).toEqual([['/draft', 'old']]);
 });
+
+test('reads the first bytes of a file', async () => {
+  disk.files.set('/board', 'PK\x03\xffrest');
+  expect(await fileStorage.readPrefix('/board', 4)).toBe('PK\x03\xff');
+});
+
+test('leaves no temporary file after reading the first bytes', async () => {
+  disk.files.set('/board', 'PK');
+  await fileStorage.readPrefix('/board', 4);
+  expect([...disk.files.keys()]).toEqual(['/board']);
+});

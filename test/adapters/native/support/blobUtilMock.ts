@@ -66,6 +66,9 @@ const fs = {
   async cp(source: string, target: string) {
     disk.files.set(target, readFile(source));
   },
+  async slice(source: string, target: string, start: number, end: number) {
+    disk.files.set(target, readFile(source).slice(start, end));
+  },
   async mv(source: string, target: string) {
     if (exists(target)) {
       throw createNativeError(`'${target}' already exists`, 'EUNSPECIFIED');
