@@ -8,6 +8,8 @@ export interface AudioSignal {
 
 const INT16_MAX = 32767;
 const LOUDNESS_WINDOW_SECONDS = 0.2;
+/** -46 dB, which is below weak consonants such as "f" and "th". */
+const SILENCE_TO_PEAK_RATIO = 0.005;
 
 export function encodeWav({ sampleRate, samples }: AudioSignal): Uint8Array {
   const file = new WaveFile();
@@ -28,7 +30,7 @@ export function decodeWav(bytes: Uint8Array): AudioSignal {
   };
 }
 
-export function getPeak(samples: Float64Array): number {
+function getPeak(samples: Float64Array): number {
   return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 }
 
@@ -83,4 +85,17 @@ export function applyFadeOut(
       (sample, index) => sample * getFadeGain((lastIndex - index) / fadeLength),
     ),
   };
+}
+
+/** Removes leading and trailing silence, except `paddingSeconds` of it on each side. */
+export function trimSilence(
+  { sampleRate, samples }: AudioSignal,
+  paddingSeconds: number,
+): AudioSignal {
+  const threshold = getPeak(samples) * SILENCE_TO_PEAK_RATIO;
+  const isAudible = (sample: number): boolean => Math.abs(sample) > threshold;
+  const paddingLength = Math.round(paddingSeconds * sampleRate);
+  const start = Math.max(0, samples.findIndex(isAudible) - paddingLength);
+  const end = samples.findLastIndex(isAudible) + 1 + paddingLength;
+  return { sampleRate, samples: samples.slice(start, end) };
 }
