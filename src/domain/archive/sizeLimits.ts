@@ -1,0 +1,25 @@
+import { ArchiveError } from './archiveError';
+
+export interface ArchiveSize {
+  entryCount: number;
+  unpackedBytes: number;
+  manifestBytes: number;
+}
+
+export const MAX_ARCHIVE_SIZE: ArchiveSize = {
+  entryCount: 20_000,
+  unpackedBytes: 2 * 1024 ** 3,
+  manifestBytes: 100 * 1024 ** 2,
+};
+
+/** Export and import share this check, so every exported archive is importable. */
+export function assertWithinSizeLimits(size: ArchiveSize): void {
+  for (const key of Object.keys(size) as (keyof ArchiveSize)[]) {
+    if (size[key] > MAX_ARCHIVE_SIZE[key]) {
+      throw new ArchiveError(
+        'tooLarge',
+        `${key} is ${size[key]}, above ${MAX_ARCHIVE_SIZE[key]}`,
+      );
+    }
+  }
+}

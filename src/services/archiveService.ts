@@ -1,0 +1,78 @@
+import type { ExternalFile } from '../adapters/fileExchange';
+import type { ProgressListener } from '../adapters/zipArchiver';
+import {
+  type ArchiveSummary,
+  summarizeArchive,
+} from '../domain/archive/summary';
+import { logError } from '../utils/logError';
+import { openArchive, type OpenedArchive } from './archive/openArchive';
+import {
+  type ExportScope,
+  type MissingMedia,
+  planExport,
+} from './archive/planExport';
+import { getArchiveFileName, writeArchive } from './archive/writeArchive';
+import type { CoreServices } from './coreServices';
+import { sendNewFile, type SendRequest } from './sendNewFile';
+
+export interface ExportPreview {
+  fileName: string;
+  summary: ArchiveSummary;
+  missingMedia: MissingMedia[];
+}
+
+/** Shares, backs up and imports `.cwboard` files; see docs/file-format.md. */
+export interface ArchiveService {
+  /** What `exportArchive` would write now. */
+  previewExport(scope: ExportScope): Promise<ExportPreview>;
+  /** False when the file was not sent. Rejects with `ArchiveError` past a size limit. */
+  exportArchive(
+    scope: ExportScope,
+    request: SendRequest,
+    onProgress?: ProgressListener,
+  ): Promise<boolean>;
+  /** Null when the user cancelled the picker. */
+  pickFile(): Promise<ExternalFile | null>;
+  /** Changes none of the app's data. Rejects with `ArchiveError` for a bad file. */
+  openArchive(
+    file: ExternalFile,
+    onProgress?: ProgressListener,
+  ): Promise<OpenedArchive>;
+}
+
+function ignoreProgress(): void {}
+
+/** Metro's inline requires load `./archive` and zod on first use, not at launch. */
+export function createArchiveService(core: CoreServices): ArchiveService {
+  const { adapters, settings, systemUi } = core;
+  return {
+    async previewExport(scope) {
+      const plan = await planExport(core, scope);
+      const now = adapters.clock.getTime();
+      return {
+        fileName: getArchiveFileName(scope, plan.content, now),
+        summary: summarizeArchive(plan),
+        missingMedia: plan.missingMedia,
+      };
+    },
+
+    async exportArchive(scope, request, onProgress = ignoreProgress) {
+      const isSent = await sendNewFile(core, request, directory =>
+        writeArchive(core, scope, directory, onProgress),
+      );
+      if (isSent && scope.kind === 'backup') {
+        // The file has been sent, so a failure here is not a failed backup.
+        await settings
+          .updateSettings({ lastBackupAt: adapters.clock.getTime() })
+          .catch((error: unknown) => logError('Saving lastBackupAt', error));
+      }
+      return isSent;
+    },
+
+    pickFile: () =>
+      systemUi.runWithSystemUi(() => adapters.fileExchange.pickFile()),
+
+    openArchive: (file, onProgress = ignoreProgress) =>
+      openArchive(core, file, onProgress),
+  };
+}
