@@ -1,0 +1,97 @@
+import Delete from 'lucide-react-native/icons/delete';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Digit } from '../../domain/lockPolicy';
+import { useLayout } from '../../hooks/useLayout';
+import {
+  createThemedStyles,
+  getCardStyle,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+interface DigitKeysProps {
+  isDisabled: boolean;
+  onDigit(digit: Digit): void;
+  onDelete(): void;
+}
+
+const ROWS: Digit[][] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+
+/** A window lower than this gets the smaller keys, so that the page needs no scrolling. */
+const REGULAR_KEYS_MIN_HEIGHT = 720;
+
+export function DigitKeys({
+  isDisabled,
+  onDigit,
+  onDelete,
+}: DigitKeysProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isCompact = useLayout().height < REGULAR_KEYS_MIN_HEIGHT;
+  const cell = [styles.cell, isCompact && styles.compactCell];
+
+  function renderKey(digit: Digit): ReactNode {
+    return (
+      <Touchable
+        key={digit}
+        role="button"
+        label={digit}
+        disabled={isDisabled}
+        onPress={() => onDigit(digit)}
+        style={[styles.key, cell]}
+      >
+        <AppText variant="display" maxFontSizeMultiplier={1.5}>
+          {digit}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={isCompact ? styles.compactKeys : styles.keys}>
+      {ROWS.map(digits => (
+        <View key={digits.join()} style={styles.row}>
+          {digits.map(renderKey)}
+        </View>
+      ))}
+      <View style={styles.row}>
+        <View style={cell} />
+        {renderKey('0')}
+        <Touchable
+          role="button"
+          label={t('passcode.deleteDigit')}
+          disabled={isDisabled}
+          onPress={onDelete}
+          style={cell}
+        >
+          <Delete color={colors.text} size={26} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  keys: { gap: 12 },
+  compactKeys: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.lg, justifyContent: 'center' },
+  key: getCardStyle(colors),
+  cell: {
+    alignItems: 'center',
+    borderRadius: radii.round,
+    height: 72,
+    justifyContent: 'center',
+    width: 72,
+  },
+  compactCell: { height: 64, width: 64 },
+}));

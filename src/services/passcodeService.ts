@@ -1,0 +1,175 @@
+import { Mutex } from 'async-mutex';
+import { compareSync, hashSync } from 'bcryptjs';
+import {
+  addFailedAttempt,
+  alignWithClock,
+  type AttemptState,
+  CLEARED_ATTEMPT_STATE,
+  type Digit,
+  type EntryStatus,
+  getEntryStatus,
+  pickChallengeDigits,
+} from '../domain/lockPolicy';
+import { logError } from '../utils/logError';
+import type { CoreServices } from './coreServices';
+
+/**
+ * Cost 10 takes about 2 s on Hermes. With 10,000 possible codes, the keystore
+ * and the block are the protection, not the cost.
+ */
+const BCRYPT_COST = 6;
+
+/** What the keypad asks for. */
+export type Challenge =
+  | { kind: 'passcode' }
+  | { kind: 'words'; digits: Digit[]; isPasscodeMissing: boolean }
+  | { kind: 'unreadable' };
+
+/** `unchecked`: entry is blocked, or the keystore entry could not be read. */
+export type Verification = 'accepted' | 'rejected' | 'unchecked';
+
+export interface PasscodeService {
+  createChallenge(): Promise<Challenge>;
+  getEntryStatus(): Promise<EntryStatus>;
+  verifyCode(challenge: Challenge, code: string): Promise<Verification>;
+  /** Turns the passcode on, or replaces it. */
+  setPasscode(code: string): Promise<void>;
+  disablePasscode(): Promise<void>;
+  /** A second request does not restart the delay. */
+  requestReset(): Promise<void>;
+}
+
+export function createPasscodeService({
+  adapters: { clock, passcodeStorage },
+  settings,
+}: CoreServices): PasscodeService {
+  const mutex = new Mutex();
+  /** Takes the place of the stored state while storage refuses writes. */
+  let unsavedState: AttemptState | null = null;
+  let previousTime: number | undefined;
+
+  async function saveState(state: AttemptState): Promise<void> {
+    await settings.updateSettings(state);
+    unsavedState = null;
+  }
+
+  async function saveOrRetainState(state: AttemptState): Promise<void> {
+    try {
+      await saveState(state);
+    } catch (error) {
+      unsavedState = state;
+      logError('saveState', error);
+    }
+  }
+
+  async function loadState(): Promise<{ state: AttemptState; now: number }> {
+    const { failedAttemptCount, blockedAt, resetRequestedAt } =
+      unsavedState ?? (await settings.getSettings());
+    const now = clock.getTime();
+    const state = alignWithClock(
+      { failedAttemptCount, blockedAt, resetRequestedAt },
+      now,
+      previousTime,
+    );
+    previousTime = now;
+    if (
+      state.blockedAt !== blockedAt ||
+      state.resetRequestedAt !== resetRequestedAt
+    ) {
+      await saveOrRetainState(state);
+    }
+    return { state, now };
+  }
+
+  /** Null when the entry is missing, undefined when it is unreadable. */
+  async function readHash(): Promise<string | null | undefined> {
+    try {
+      return await passcodeStorage.readHash();
+    } catch (error) {
+      logError('readHash', error);
+      return undefined;
+    }
+  }
+
+  async function createChallenge(): Promise<Challenge> {
+    const { passcodeEnabled } = await settings.getSettings();
+    // The iOS keychain outlives an uninstall, so an entry alone means nothing.
+    const hash = passcodeEnabled ? await readHash() : null;
+    if (hash === null) {
+      return {
+        kind: 'words',
+        digits: pickChallengeDigits(Math.random),
+        isPasscodeMissing: passcodeEnabled,
+      };
+    }
+    return { kind: hash === undefined ? 'unreadable' : 'passcode' };
+  }
+
+  async function countAttempt(isMatch: () => boolean): Promise<Verification> {
+    const { state, now } = await loadState();
+    if (state.blockedAt !== null) {
+      return 'unchecked';
+    }
+    // Counted before the comparison, so that killing the app saves no attempt.
+    await saveOrRetainState(addFailedAttempt(state, now));
+    if (!isMatch()) {
+      return 'rejected';
+    }
+    await saveOrRetainState(CLEARED_ATTEMPT_STATE);
+    return 'accepted';
+  }
+
+  async function verifyCode(
+    challenge: Challenge,
+    code: string,
+  ): Promise<Verification> {
+    if (challenge.kind === 'words') {
+      return countAttempt(() => code === challenge.digits.join(''));
+    }
+    const hash = await readHash();
+    return hash ? countAttempt(() => compareSync(code, hash)) : 'unchecked';
+  }
+
+  // The hash is written before `passcodeEnabled` is set and deleted after it is
+  // cleared, so a failure between the two writes leaves only an ignored entry.
+  async function setPasscode(code: string): Promise<void> {
+    const { passcodeEnabled } = await settings.getSettings();
+    await passcodeStorage.writeHash(hashSync(code, BCRYPT_COST));
+    if (!passcodeEnabled) {
+      await settings.updateSettings({ passcodeEnabled: true });
+    }
+    await saveOrRetainState(CLEARED_ATTEMPT_STATE);
+  }
+
+  async function disablePasscode(): Promise<void> {
+    await settings.updateSettings({
+      ...CLEARED_ATTEMPT_STATE,
+      passcodeEnabled: false,
+    });
+    unsavedState = null;
+    await passcodeStorage
+      .deleteHash()
+      .catch((error: unknown) => logError('deleteHash', error));
+  }
+
+  return {
+    createChallenge,
+    getEntryStatus: () =>
+      mutex.runExclusive(async () => {
+        const { state, now } = await loadState();
+        return getEntryStatus(state, now);
+      }),
+    verifyCode: (challenge, code) =>
+      mutex.runExclusive(() => verifyCode(challenge, code)),
+    setPasscode: code => mutex.runExclusive(() => setPasscode(code)),
+    disablePasscode: () => mutex.runExclusive(disablePasscode),
+    requestReset: () =>
+      mutex.runExclusive(async () => {
+        const { state, now } = await loadState();
+        await saveState({
+          ...state,
+          resetRequestedAt: state.resetRequestedAt ?? now,
+        });
+      }),
+  };
+}
