@@ -1,6 +1,6 @@
 import { type BoardTemplate, filterByRole } from './boardTemplate';
 import { MAX_ITEM_COUNTS } from './limits';
-import type { BoardOptions, ItemOptions, ItemRole } from './types';
+import type { BoardOptions, BoardType, ItemOptions, ItemRole } from './types';
 
 export interface DraftItem extends ItemOptions {
   id: string;
@@ -154,4 +154,15 @@ export function upsertItem(values: BoardValues, item: DraftItem): BoardValues {
   return getRemainingItemCount(values, item.role) > 0
     ? replaceItems(values, item.role, [...siblings, item])
     : values;
+}
+
+/** The roles whose items an adult adds, deletes and reorders. */
+export type ListRole = Exclude<ItemRole, 'size'>;
+
+/** What adults call an item: on a schedule, a `choice` is a reward. */
+export function getItemKind<Role extends ItemRole>(
+  type: BoardType,
+  role: Role,
+): Role | 'reward' {
+  return type === 'schedule' && role === 'choice' ? 'reward' : role;
 }

@@ -128,3 +128,12 @@ export function getItemContent({
 }: ItemContent): ItemContent {
   return { label: label.trim(), imageId, audioId };
 }
+
+/** The library category in which an item of each role most likely belongs. */
+export const ROLE_CATEGORIES: Record<ItemRole, ItemCategory> = {
+  step: 'routine',
+  choice: 'play',
+  feeling: 'feelings',
+  helper: 'calming',
+  size: 'feelings',
+};

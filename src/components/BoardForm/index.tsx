@@ -1,0 +1,161 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import type { FlatList } from 'react-native-gesture-handler';
+import {
+  type BoardDraft,
+  type DraftItem,
+  type ListRole,
+} from '../../domain/boardDraft';
+import { hasChanges } from '../../domain/drafts';
+import { MAX_BOARD_NAME_LENGTH } from '../../domain/limits';
+import type { BoardType } from '../../domain/types';
+import { useSaveBoardDraft } from '../../hooks/queries/editorQueries';
+import { useDraftExit } from '../../hooks/useDraftExit';
+import { useLayout } from '../../hooks/useLayout';
+import {
+  closeBoardDraft,
+  setBoardItems,
+  updateBoardOptions,
+} from '../../store/draftStore';
+import { spacing } from '../../theme';
+import { getNameError } from '../../utils/getNameError';
+import { DurationField } from '../DurationField';
+import { EditorFrame } from '../EditorFrame';
+import { SortableList } from '../SortableList';
+import { TextField } from '../TextField';
+import { ListFooter } from './ListFooter';
+import { ListHeader } from './ListHeader';
+import { ScheduleOptions } from './ScheduleOptions';
+import { SizeOptions } from './SizeOptions';
+import { useItemRowContent } from './useItemRowContent';
+import { WaitingPictures } from './WaitingPictures';
+
+interface BoardFormProps {
+  draft: BoardDraft;
+  onBack(): void;
+  onSaved(): void;
+}
+
+/** The lists that are reordered by dragging. One shows at a time. */
+const LIST_ROLES: Record<BoardType, [ListRole, ...ListRole[]]> = {
+  schedule: ['step'],
+  waiting: ['choice'],
+  feelings: ['feeling', 'helper'],
+  scale: ['feeling', 'helper'],
+};
+
+const TYPE_OPTIONS = {
+  schedule: ScheduleOptions,
+  waiting: WaitingPictures,
+  feelings: SizeOptions,
+  scale: SizeOptions,
+};
+
+export function BoardForm({
+  draft,
+  onBack,
+  onSaved,
+}: BoardFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { values } = draft;
+  const { type, name, waitSeconds } = values.options;
+  const [role, setRole] = useState(LIST_ROLES[type][0]);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const nameInput = useRef<TextInput>(null);
+  const list = useRef<FlatList<DraftItem>>(null);
+  const optionsColumn = useRef<ScrollView>(null);
+  const getRowContent = useItemRowContent();
+  const exitEditor = useDraftExit(hasChanges(draft), closeBoardDraft);
+  const saveBoard = useSaveBoardDraft(() => exitEditor(onSaved));
+  const nameError = getNameError(name, MAX_BOARD_NAME_LENGTH);
+
+  function submitForm(): void {
+    setHasSubmitted(true);
+    if (nameError) {
+      list.current?.scrollToOffset({ offset: 0 });
+      optionsColumn.current?.scrollTo({ y: 0 });
+      nameInput.current?.focus();
+    } else {
+      saveBoard.mutate(draft);
+    }
+  }
+
+  const mainFields = (
+    <>
+      <TextField
+        ref={nameInput}
+        label={t('common.name')}
+        value={name}
+        characterLimit={MAX_BOARD_NAME_LENGTH}
+        error={hasSubmitted ? nameError : null}
+        returnKeyType="done"
+        onChangeText={text => updateBoardOptions({ name: text })}
+      />
+      {type === 'waiting' && (
+        <DurationField
+          label={t('boardEditor.waitTime')}
+          seconds={waitSeconds}
+          onChange={seconds => updateBoardOptions({ waitSeconds: seconds })}
+        />
+      )}
+    </>
+  );
+  const TypeOptions = TYPE_OPTIONS[type];
+
+  return (
+    <EditorFrame
+      title={t('boardEditor.title')}
+      isSaving={saveBoard.isPending}
+      onBack={onBack}
+      onSave={submitForm}
+    >
+      <View style={styles.columns}>
+        {isWide && (
+          <View style={styles.column}>
+            <ScrollView
+              ref={optionsColumn}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.options}
+            >
+              {mainFields}
+              <TypeOptions values={values} />
+            </ScrollView>
+          </View>
+        )}
+        <SortableList
+          ref={list}
+          items={values.items[role]}
+          getRowContent={getRowContent}
+          onReorder={items => setBoardItems(role, items)}
+          header={
+            <View style={styles.header}>
+              {!isWide && mainFields}
+              <ListHeader
+                values={values}
+                roles={LIST_ROLES[type]}
+                role={role}
+                onRoleChange={setRole}
+              />
+            </View>
+          }
+          footer={
+            <View style={styles.footer}>
+              <ListFooter values={values} role={role} />
+              {!isWide && <TypeOptions values={values} />}
+            </View>
+          }
+        />
+      </View>
+    </EditorFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  options: { gap: spacing.lg, padding: spacing.md, paddingTop: spacing.xs },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  footer: { gap: spacing.lg },
+});

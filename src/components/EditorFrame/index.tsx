@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../hooks/useLayout';
+import { AppBar } from '../AppBar';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+
+interface EditorFrameProps {
+  title: string;
+  isSaving: boolean;
+  onBack(): void;
+  onSave(): void;
+  /** Scrolls by itself. */
+  children: ReactNode;
+}
+
+/** The `Screen` of an editor. In a short window Save moves from the footer to the header. */
+export function EditorFrame({
+  title,
+  isSaving,
+  onBack,
+  onSave,
+  children,
+}: EditorFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const { isShort } = useLayout();
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      size={isShort ? 'compact' : 'regular'}
+      isBusy={isSaving}
+      onPress={onSave}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <AppBar title={title} onBack={onBack} actions={isShort && saveButton} />
+      }
+      footer={!isShort && saveButton}
+    >
+      {children}
+    </Screen>
+  );
+}

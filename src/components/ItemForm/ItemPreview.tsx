@@ -1,0 +1,75 @@
+import Play from 'lucide-react-native/icons/play';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ItemContent } from '../../domain/types';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import type { Playback } from '../../services/audioService';
+import { showToast } from '../../store/toastStore';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Picture } from '../Picture';
+
+interface ItemPreviewProps {
+  content: ItemContent;
+  hasPicture: boolean;
+}
+
+/** The card as the child will see and hear it. */
+export function ItemPreview({
+  content: { label, imageId, audioId },
+  hasPicture,
+}: ItemPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { audio } = useServices();
+  const { isWide, isShort } = useLayout();
+  const playback = useRef<Playback>(null);
+  const isLarge = isWide && !isShort;
+  const isBlank = label.trim() === '' && imageId === null;
+
+  useEffect(() => () => playback.current?.stop(), [audioId]);
+
+  async function playAudio(): Promise<void> {
+    playback.current = audio.playClips([audioId]);
+    if ((await playback.current.result) === 'failed') {
+      showToast(t('itemEditor.playFailed'), 'error');
+    }
+  }
+
+  return (
+    <Card
+      style={[styles.card, isLarge ? styles.largeCard : styles.compactCard]}
+    >
+      {hasPicture && (
+        <Picture imageId={imageId} size={isLarge ? 220 : 96} tile="always" />
+      )}
+      <AppText
+        variant={isLarge ? 'display' : 'heading'}
+        color={isBlank ? 'textSecondary' : 'text'}
+        align={isLarge ? 'center' : undefined}
+        numberOfLines={4}
+        maxFontSizeMultiplier={1.3}
+        style={isLarge ? styles.largeLabel : styles.compactLabel}
+      >
+        {isBlank ? t('itemEditor.emptyPreview') : label}
+      </AppText>
+      <IconButton
+        label={t('itemEditor.play')}
+        icon={Play}
+        isDisabled={audioId === null}
+        onPress={playAudio}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.md },
+  compactCard: { flexDirection: 'row' },
+  largeCard: { paddingVertical: spacing.lg },
+  compactLabel: { flex: 1 },
+  largeLabel: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,88 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { getReadyMadeBoards } from '../../assets/readyMadeBoards';
+import type { BoardTemplate } from '../../domain/boardTemplate';
+import { useAddReadyMadeBoard } from '../../hooks/queries/editorQueries';
+import { useLayout } from '../../hooks/useLayout';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { createThemedStyles, getCardStyle, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { BoardThumbnail } from '../BoardThumbnail';
+import { Grid } from '../Grid';
+import { Touchable } from '../Touchable';
+import { TemplatePreview } from './TemplatePreview';
+
+const MIN_TILE_WIDTH = 104;
+const MIN_WIDE_TILE_WIDTH = 150;
+
+/** A grid of the ready-made boards, each of which is previewed before it is added. */
+export function ReadyMadeBoards({
+  onAdded,
+}: {
+  onAdded(boardId: string): void;
+}): ReactNode {
+  const styles = useStyles();
+  const { contentWidth, fontScale, isWide } = useLayout();
+  const templates = useMemo(getReadyMadeBoards, []);
+  const [previewedTemplate, setPreviewedTemplate] =
+    useState<BoardTemplate | null>(null);
+  const addBoard = useAddReadyMadeBoard();
+  const guardTap = useTapGuard();
+  const minTileWidth =
+    (isWide ? MIN_WIDE_TILE_WIDTH : MIN_TILE_WIDTH) * fontScale;
+
+  return (
+    <View>
+      <Grid columnCount={Math.max(1, Math.floor(contentWidth / minTileWidth))}>
+        {templates.map(template => (
+          <Touchable
+            key={template.key}
+            role="button"
+            label={template.options.name}
+            onPress={() => setPreviewedTemplate(template)}
+            style={styles.tile}
+          >
+            <BoardThumbnail
+              type={template.options.type}
+              imageId={
+                template.options.waitImageId ??
+                template.items[0]?.imageId ??
+                null
+              }
+              pictureSize={isWide ? 64 : 48}
+              style={styles.thumbnail}
+            />
+            <View style={styles.name}>
+              <AppText variant="captionStrong" align="center">
+                {template.options.name}
+              </AppText>
+            </View>
+          </Touchable>
+        ))}
+      </Grid>
+      {previewedTemplate && (
+        <TemplatePreview
+          template={previewedTemplate}
+          isBusy={addBoard.isPending}
+          onUse={() =>
+            guardTap(() =>
+              addBoard.mutate(previewedTemplate, { onSuccess: onAdded }),
+            )
+          }
+          onClose={() => setPreviewedTemplate(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  tile: { ...getCardStyle(colors), flexGrow: 1, padding: spacing.xs },
+  thumbnail: { paddingVertical: 12 },
+  name: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingBottom: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+}));

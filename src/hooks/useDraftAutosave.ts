@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { useDraftStore } from '../store/draftStore';
+import { usePersistDrafts } from './usePersistDrafts';
+import { useServices } from './useServices';
+
+const AUTOSAVE_DELAY_MS = 400;
+
+/** Stores the drafts shortly after each change, and at once on background or when one closes. */
+export function useDraftAutosave(): void {
+  const { adapters, media } = useServices();
+  const persistDrafts = usePersistDrafts();
+
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+
+    function flushDrafts(): Promise<void> {
+      clearTimeout(timeout);
+      timeout = undefined;
+      return persistDrafts();
+    }
+
+    const unsubscribeFromStore = useDraftStore.subscribe(
+      async (drafts, previousDrafts) => {
+        const hasDraftClosed =
+          (previousDrafts.board && !drafts.board) ||
+          (previousDrafts.item && !drafts.item);
+        if (hasDraftClosed) {
+          await flushDrafts();
+          await media.sweepUnreferenced();
+        } else {
+          timeout ??= setTimeout(flushDrafts, AUTOSAVE_DELAY_MS);
+        }
+      },
+    );
+    const unsubscribeFromLifecycle = adapters.appLifecycle.subscribe(
+      async state => {
+        if (state === 'background' && timeout !== undefined) {
+          await flushDrafts();
+        }
+      },
+    );
+
+    return () => {
+      clearTimeout(timeout);
+      unsubscribeFromStore();
+      unsubscribeFromLifecycle();
+    };
+  }, [adapters, media, persistDrafts]);
+}

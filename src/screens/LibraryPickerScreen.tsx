@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppBar } from '../components/AppBar';
+import { ClosedEditor } from '../components/ClosedEditor';
+import { LibraryBrowser } from '../components/LibraryBrowser';
+import { Screen } from '../components/Screen';
+import { getRemainingItemCount } from '../domain/boardDraft';
+import { ROLE_CATEGORIES } from '../domain/itemDraft';
+import type { ItemContent } from '../domain/types';
+import { useOpenBoardItemEditor } from '../hooks/useOpenBoardItemEditor';
+import type { RootScreenProps } from '../navigation/routes';
+import { addBoardItems, useDraftStore } from '../store/draftStore';
+
+/** Adds copies of library items to the board draft. */
+export function LibraryPickerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'LibraryPicker'>): ReactNode {
+  const { t } = useTranslation();
+  const { role } = route.params;
+  const draft = useDraftStore(state => state.board);
+  const openItemEditor = useOpenBoardItemEditor();
+
+  function addContents(contents: ItemContent[]): void {
+    // After a double tap, the first one has already left the screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      addBoardItems(role, contents);
+    }
+  }
+
+  if (!draft) {
+    return <ClosedEditor />;
+  }
+  return (
+    <Screen
+      header={
+        <AppBar
+          title={t('boardEditor.pickerTitle')}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <LibraryBrowser
+        mode="pick"
+        initialCategory={role === 'step' ? undefined : ROLE_CATEGORIES[role]}
+        maxSelectionCount={getRemainingItemCount(draft.values, role)}
+        onPick={addContents}
+        onCreate={label => openItemEditor({ role, label })}
+      />
+    </Screen>
+  );
+}
