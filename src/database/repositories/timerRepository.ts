@@ -5,6 +5,8 @@ import { createTable } from '../table';
 export interface TimerRepository {
   listAll(): Promise<WaitTimer[]>;
   save(timer: WaitTimer): Promise<void>;
+  /** Has no effect when the board's timer was deleted. */
+  update(timer: WaitTimer): Promise<void>;
   deleteByBoard(boardId: string): Promise<void>;
   deleteByStep(stepItemId: string): Promise<void>;
 }
@@ -32,6 +34,7 @@ export function createTimerRepository(driver: SqlDriver): TimerRepository {
       await deleteByBoard(timer.boardId);
       await table.insert([timer]);
     },
+    update: timer => table.update(timer, 'WHERE boardId = ?', [timer.boardId]),
     deleteByBoard,
     deleteByStep: stepItemId =>
       table.delete('WHERE stepItemId = ?', [stepItemId]),

@@ -1,0 +1,126 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Picture } from '../Picture';
+import { Screen } from '../Screen';
+
+export interface FinishContent {
+  title: string;
+  message: string;
+  /** Null shows a neutral bell. */
+  imageId: string | null;
+}
+
+interface FinishViewProps extends FinishContent {
+  onDone(): void;
+}
+
+const MAX_DISC_SIZE = 460;
+/** The height of everything but the disc and its halo. */
+const STACKED_CHROME_HEIGHT = 340;
+const SHORT_CHROME_HEIGHT = 160;
+const HALO_WIDTH = 16;
+
+export function FinishView({
+  title,
+  message,
+  imageId,
+  onDone,
+}: FinishViewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { contentWidth, height, isShort } = useLayout();
+  const discSize = Math.min(
+    contentWidth - 4 * HALO_WIDTH,
+    height - (isShort ? SHORT_CHROME_HEIGHT : STACKED_CHROME_HEIGHT),
+    MAX_DISC_SIZE,
+  );
+
+  return (
+    <View style={styles.backdrop}>
+      <Screen
+        isScrollable
+        footer={
+          <Button
+            size="child"
+            label={t('common.done')}
+            icon={Check}
+            onPress={onDone}
+          />
+        }
+      >
+        <View style={[styles.content, isShort && styles.shortContent]}>
+          <View style={styles.halo}>
+            <View style={styles.halo}>
+              <View
+                style={[styles.disc, { width: discSize, height: discSize }]}
+              >
+                {imageId === null ? (
+                  <BellRing
+                    color={colors.onTileMuted}
+                    size={discSize * 0.4}
+                    strokeWidth={1.4}
+                  />
+                ) : (
+                  <Picture
+                    imageId={imageId}
+                    size={discSize * 0.68}
+                    tile="never"
+                  />
+                )}
+              </View>
+            </View>
+          </View>
+          <View style={styles.texts}>
+            <AppText
+              role="heading"
+              variant={imageId === null ? 'display' : 'hero'}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </AppText>
+            <AppText
+              color="textSecondary"
+              align="center"
+              style={styles.message}
+            >
+              {message}
+            </AppText>
+          </View>
+        </View>
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  backdrop: { backgroundColor: colors.background, flex: 1 },
+  content: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.md,
+    justifyContent: 'center',
+  },
+  shortContent: { flexDirection: 'row', gap: spacing.xl },
+  halo: {
+    backgroundColor: colors.halo,
+    borderRadius: radii.round,
+    padding: HALO_WIDTH,
+  },
+  disc: {
+    alignItems: 'center',
+    backgroundColor: colors.tileBadge,
+    borderRadius: radii.round,
+    justifyContent: 'center',
+  },
+  texts: { flexShrink: 1, gap: spacing.sm, maxWidth: '100%' },
+  message: { fontSize: 20, lineHeight: 26 },
+}));

@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AlertPermissionBanner } from '../components/AlertPermissionBanner';
+import { FinishPreview } from '../components/FinishPreview';
+import { PlayerFrame } from '../components/PlayerFrame';
+import { TimerControls } from '../components/TimerControls';
+import { TimerRing } from '../components/TimerRing';
+import { WaitDurationButton } from '../components/WaitDurationButton';
+import { WaitingChoices } from '../components/WaitingChoices';
+import { DEFAULT_WAIT_SECONDS } from '../domain/duration';
+import type { BoardWithItems } from '../domain/types';
+import {
+  DEFAULT_FINISH_IMAGE_ID,
+  DEFAULT_WAIT_IMAGE_ID,
+  type TimerTarget,
+} from '../domain/waitTimer';
+import { useLayout } from '../hooks/useLayout';
+import { useTimer } from '../hooks/useTimer';
+import { spacing } from '../theme';
+import { getWaitingLayout } from '../utils/getWaitingLayout';
+
+export function WaitingPlayerScreen({
+  board,
+  items: choices,
+}: BoardWithItems): ReactNode {
+  const { isSideBySide, ringSize, columnCount, pictureSize } = getWaitingLayout(
+    useLayout(),
+    choices.length,
+  );
+  const { state } = useTimer(board.id);
+  const [customSeconds, setCustomSeconds] = useState<number | null>(null);
+  // A custom duration applies to one wait; once started, the timer holds it.
+  if (state !== 'idle' && customSeconds !== null) {
+    setCustomSeconds(null);
+  }
+  const target: TimerTarget = {
+    boardId: board.id,
+    stepItemId: null,
+    durationSeconds: customSeconds ?? board.waitSeconds ?? DEFAULT_WAIT_SECONDS,
+  };
+
+  return (
+    <PlayerFrame
+      isScrollable
+      title={board.name}
+      footer={
+        <TimerControls
+          target={target}
+          idleAccessory={
+            <WaitDurationButton
+              seconds={target.durationSeconds}
+              onChange={setCustomSeconds}
+            />
+          }
+        />
+      }
+    >
+      <AlertPermissionBanner target={target} />
+      <View style={[styles.content, isSideBySide && styles.row]}>
+        <View style={[styles.ring, isSideBySide && styles.ringColumn]}>
+          <TimerRing
+            target={target}
+            imageId={board.waitImageId ?? DEFAULT_WAIT_IMAGE_ID}
+            size={ringSize}
+          />
+        </View>
+        <View style={isSideBySide && styles.choicesColumn}>
+          {choices.length > 0 ? (
+            <WaitingChoices
+              boardId={board.id}
+              choices={choices}
+              columnCount={columnCount}
+              pictureSize={pictureSize}
+            />
+          ) : (
+            <FinishPreview
+              imageId={board.finishImageId ?? DEFAULT_FINISH_IMAGE_ID}
+            />
+          )}
+        </View>
+      </View>
+    </PlayerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, justifyContent: 'space-evenly' },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
+  ring: { alignItems: 'center' },
+  ringColumn: { flex: 1 },
+  choicesColumn: { flex: 1 },
+});

@@ -1,0 +1,138 @@
+import type { AlertPermissions } from '../../adapters/notificationScheduler';
+import { getTimerSoundAsset } from '../../assets/timerSounds';
+import { getStockAudioId } from '../../domain/stockIds';
+import type { MediaSource, TimerSound, WaitTimer } from '../../domain/types';
+import { i18n } from '../../i18n';
+import { logError } from '../../utils/logError';
+import type { Playback } from '../audioService';
+import type { CoreServices } from '../coreServices';
+import { getSoundContent } from './notificationContent';
+
+export const TEST_ALERT_DELAY_SECONDS = 5;
+const TEST_ALERT_ID = 'test-alert';
+const TIMES_UP_AUDIO_ID = getStockAudioId('prompt_times_up');
+
+/** The sound at zero, and the permissions that its notification needs. */
+export interface TimerAlertService {
+  getPermissions(): Promise<AlertPermissions>;
+  /** Shows the system dialog if the user has not answered it. Never rejects. */
+  requestPermission(): Promise<void>;
+  /** The ids among `timers` that the system has already played. Never rejects. */
+  findSoundedIds(timers: readonly WaitTimer[]): Promise<string[]>;
+  /** One sound for all of `timers`, then the voice if one is the current child's. */
+  playFinishAlert(timers: readonly WaitTimer[]): Promise<void>;
+  previewSound(sound: TimerSound): Playback;
+  stopFinishAlert(): void;
+  /** False when notifications are not granted. */
+  scheduleTestAlert(): Promise<boolean>;
+}
+
+function getSoundSources(sound: TimerSound): MediaSource[] {
+  const asset = getTimerSoundAsset(sound);
+  return asset === null ? [] : [{ kind: 'bundled', asset }];
+}
+
+export function createTimerAlertService({
+  adapters: { clock, device, notificationScheduler: scheduler },
+  audio,
+  database,
+  media,
+  settings,
+  systemUi,
+}: CoreServices): TimerAlertService {
+  let finishPlayback: Playback | null = null;
+
+  async function getSound(): Promise<TimerSound> {
+    return (await settings.getSettings()).timerSound;
+  }
+
+  async function getPermissions(): Promise<AlertPermissions> {
+    return scheduler.getPermissions(await getSound());
+  }
+
+  async function areNotificationsGranted(): Promise<boolean> {
+    return (await getPermissions()).notifications === 'granted';
+  }
+
+  async function requestPermission(): Promise<void> {
+    try {
+      // Android reports `denied` before the first request too.
+      if (!(await areNotificationsGranted())) {
+        await systemUi.runWithSystemUi(() => scheduler.requestPermission());
+      }
+    } catch (error) {
+      logError('NotificationScheduler.requestPermission', error);
+    }
+  }
+
+  function shouldSpeak(timers: readonly WaitTimer[]): Promise<boolean> {
+    return database.read(async repositories => {
+      const { currentProfileId } = await repositories.settings.get();
+      const profiles = await repositories.profiles.listAll();
+      const profile = profiles.find(({ id }) => id === currentProfileId);
+      for (const { boardId } of timers) {
+        const board = await repositories.boards.findById(boardId);
+        if (profile && board?.profileId === profile.id) {
+          return profile.isVoiceEnabled;
+        }
+      }
+      return false;
+    });
+  }
+
+  /** Vibrates with every sound, as the notification does. */
+  function playAlert(sources: readonly MediaSource[]): Playback {
+    device.vibrate();
+    return audio.playAlert(sources);
+  }
+
+  return {
+    getPermissions,
+    requestPermission,
+
+    async findSoundedIds(timers) {
+      try {
+        if (!(await areNotificationsGranted())) {
+          return [];
+        }
+        // A late alarm is still pending, and so is one that "Force stop" removed.
+        const pendingIds = await scheduler.getPendingIds();
+        return timers
+          .flatMap(({ notificationId }) => notificationId ?? [])
+          .filter(id => !pendingIds.includes(id));
+      } catch (error) {
+        // A second sound does less harm than none.
+        logError('findSoundedIds', error);
+        return [];
+      }
+    },
+
+    async playFinishAlert(timers) {
+      const sound = await getSound();
+      const hasVoice = sound !== 'vibrate' && (await shouldSpeak(timers));
+      const voice = hasVoice
+        ? media.getSource('audio', TIMES_UP_AUDIO_ID)
+        : null;
+      finishPlayback = playAlert(getSoundSources(sound).concat(voice ?? []));
+    },
+
+    previewSound: sound => playAlert(getSoundSources(sound)),
+
+    stopFinishAlert: () => finishPlayback?.stop(),
+
+    async scheduleTestAlert() {
+      await requestPermission();
+      if (!(await areNotificationsGranted())) {
+        return false;
+      }
+      await scheduler.schedule({
+        ...getSoundContent(await getSound()),
+        id: TEST_ALERT_ID,
+        timestamp: clock.getTime() + TEST_ALERT_DELAY_SECONDS * 1000,
+        title: i18n.t('timerSound.testTitle'),
+        body: i18n.t('timerSound.testBody'),
+      });
+      return true;
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isStepFinished } from '../domain/schedule';
+import type { Unsubscribe, WaitTimer } from '../domain/types';
+import {
+  createIdleTimer,
+  extendTimer,
+  pauseTimer,
+  startTimer,
+  type TimerTarget,
+} from '../domain/waitTimer';
+import { logError } from '../utils/logError';
+import type { CoreServices } from './coreServices';
+import { createNotificationRegistry } from './timer/notificationRegistry';
+import {
+  createTimerAlertService,
+  type TimerAlertService,
+} from './timer/timerAlertService';
+import { createTimerReconciler } from './timer/timerReconciler';
+import { createTimerStorage, type TimerTransition } from './timer/timerStorage';
+import { watchTimers } from './timer/timerWatcher';
+
+interface TimerSnapshot {
+  timers: readonly WaitTimer[];
+}
+
+/** An action that rejects has changed neither the timer nor its notification. */
+export interface TimerService {
+  alerts: TimerAlertService;
+  /** The timers as of the last `reconcile`. */
+  store: StoreApi<TimerSnapshot>;
+  /** Reconciles now, on each lifecycle change and whenever a timer needs it. */
+  startMonitoring(): Unsubscribe;
+  /**
+   * Brings notifications and subscribers in line with the stored timers. Call
+   * it after a commit that deleted a timer row. Never rejects.
+   */
+  reconcile(): Promise<void>;
+  /** Also resumes a paused timer. Has no effect on a running one. */
+  startTimer(target: TimerTarget): Promise<void>;
+  pauseTimer(boardId: string): Promise<void>;
+  extendTimer(boardId: string): Promise<void>;
+  cancelTimer(boardId: string): Promise<void>;
+  chooseItem(boardId: string, chosenItemId: string): Promise<void>;
+  /** Returns a finished timer to idle, even when storage is full. Never rejects. */
+  dismissFinish(boardId: string): Promise<void>;
+}
+
+export function createTimerService(core: CoreServices): TimerService {
+  const { appLifecycle, clock, notificationScheduler } = core.adapters;
+  const mutex = new Mutex();
+  const store = createStore<TimerSnapshot>(() => ({ timers: [] }));
+  const alerts = createTimerAlertService(core);
+  const notifications = createNotificationRegistry(notificationScheduler);
+  const storage = createTimerStorage(core.database);
+  const reconcileTimers = createTimerReconciler(core, {
+    alerts,
+    notifications,
+    storage,
+    publishTimers: timers => store.setState({ timers }),
+  });
+
+  function getTimers(): readonly WaitTimer[] {
+    return store.getState().timers;
+  }
+
+  function reconcile(): Promise<void> {
+    return mutex
+      .runExclusive(reconcileTimers)
+      .catch((error: unknown) => logError('reconcileTimers', error));
+  }
+
+  async function changeTimer(
+    boardId: string,
+    transition: TimerTransition,
+  ): Promise<void> {
+    await mutex.runExclusive(() => storage.writeTimer(boardId, transition));
+    await reconcile();
+  }
+
+  return {
+    alerts,
+    store,
+    reconcile,
+
+    startMonitoring() {
+      const stopWatching = watchTimers(core.adapters, {
+        getTimers,
+        subscribeToTimers: store.subscribe,
+        reconcile,
+      });
+      const unsubscribe = appLifecycle.subscribe(state => {
+        if (state === 'foreground') {
+          // Exact alarms may have been allowed in the system settings.
+          notifications.invalidate();
+        }
+        reconcile();
+      });
+      reconcile();
+      return () => {
+        stopWatching();
+        unsubscribe();
+      };
+    },
+
+    async startTimer(target) {
+      // The dialog can stay open for long, so `endsAt` is computed after it.
+      await alerts.requestPermission();
+      await changeTimer(target.boardId, async (timer, { items }) => {
+        const boardItems = await items.listByBoard(target.boardId);
+        const step = boardItems.find(({ id }) => id === target.stepItemId);
+        return step && isStepFinished(step)
+          ? timer
+          : startTimer(timer, target, clock.getTime());
+      });
+    },
+
+    pauseTimer: boardId =>
+      changeTimer(boardId, timer => pauseTimer(timer, clock.getTime())),
+
+    extendTimer: boardId =>
+      changeTimer(boardId, timer => extendTimer(timer, clock.getTime())),
+
+    cancelTimer: boardId =>
+      changeTimer(boardId, () => createIdleTimer(boardId)),
+
+    chooseItem: (boardId, chosenItemId) =>
+      changeTimer(boardId, timer => ({ ...timer, chosenItemId })),
+
+    async dismissFinish(boardId) {
+      alerts.stopFinishAlert();
+      await mutex.runExclusive(() => {
+        const timer = getTimers().find(other => other.boardId === boardId);
+        if (timer?.state === 'finished') {
+          storage.stageTimer(createIdleTimer(boardId));
+        }
+      });
+      await reconcile();
+    },
+  };
+}

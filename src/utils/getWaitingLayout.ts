@@ -1,0 +1,63 @@
+import { clamp } from 'react-native-reanimated';
+import type { Layout } from '../hooks/useLayout';
+import { CARD_GAP, spacing } from '../theme';
+
+interface WaitingLayout {
+  isSideBySide: boolean;
+  ringSize: number;
+  columnCount: number;
+  pictureSize: number;
+}
+
+/** The app bar, the footer and the scroll view's padding. */
+const FRAME_HEIGHT = 180;
+const SHORT_FRAME_HEIGHT = 164;
+const HEADING_HEIGHT = 34;
+/** A choice card's padding and one line of its label. */
+const CARD_CHROME_HEIGHT = 42;
+const PICTURE_WIDTH_RATIO = 0.64;
+const PICTURE_SIZES = { min: 36, max: 128 };
+const RING_SIZES = { min: 160, max: 520 };
+const LARGE_FONT_SCALE = 1.3;
+
+function getColumnCount(choiceCount: number, fontScale: number): number {
+  const hasLargeText = fontScale > LARGE_FONT_SCALE;
+  return hasLargeText || choiceCount <= 2 || choiceCount === 4 ? 2 : 3;
+}
+
+/** Sizes the ring and the choices so that both fit the window without scrolling. */
+export function getWaitingLayout(
+  { contentWidth, height, fontScale, isWide, isShort }: Layout,
+  choiceCount: number,
+): WaitingLayout {
+  const isSideBySide = isWide && contentWidth > height;
+  const freeHeight = height - (isShort ? SHORT_FRAME_HEIGHT : FRAME_HEIGHT);
+  const columnWidth = isSideBySide
+    ? (contentWidth - spacing.lg) / 2
+    : contentWidth;
+
+  const columnCount = getColumnCount(choiceCount, fontScale);
+  const rowCount = Math.max(Math.ceil(choiceCount / columnCount), 1);
+  const chromeHeight =
+    HEADING_HEIGHT + rowCount * CARD_CHROME_HEIGHT + (rowCount - 1) * CARD_GAP;
+  const maxChoicesHeight = isSideBySide ? freeHeight : freeHeight / 2;
+  const pictureSize = clamp(
+    Math.min(
+      (columnWidth / columnCount - CARD_GAP) * PICTURE_WIDTH_RATIO,
+      (maxChoicesHeight - chromeHeight) / rowCount,
+    ),
+    PICTURE_SIZES.min,
+    PICTURE_SIZES.max,
+  );
+
+  const choicesHeight = chromeHeight + rowCount * pictureSize;
+  const ringHeight = isSideBySide
+    ? freeHeight
+    : freeHeight - choicesHeight - spacing.lg;
+  const ringSize = clamp(
+    Math.min(ringHeight, columnWidth - spacing.lg),
+    RING_SIZES.min,
+    RING_SIZES.max,
+  );
+  return { isSideBySide, ringSize, columnCount, pictureSize };
+}
