@@ -1,12 +1,11 @@
 import { generatePDF } from 'react-native-html-to-pdf';
+import { lightColors } from '../../theme/colors';
 import type { PdfRenderer } from '../pdfRenderer';
 import { locateAsset } from './bundledAsset';
 import { fileStorage, readBase64 } from './fileStorage';
 
 /** Android's WebView serves app resources here, to a page with a file base URL. */
 const ANDROID_RESOURCE_URL = 'file:///android_res/';
-/** iOS would otherwise fill each page with beige. */
-const PAPER_COLOR = '#FFFFFF';
 
 /** On iOS the base URL is always the app bundle, so a file URI in it loads. */
 function getBundledImageUri(asset: number): string {
@@ -41,7 +40,8 @@ export const pdfRenderer: PdfRenderer = {
       height: Math.round(pageHeight),
       // Android has no padding; iOS defaults to 10 points.
       padding: 0,
-      bgColor: PAPER_COLOR,
+      // iOS defaults to beige, and reads only the #RRGGBB form.
+      bgColor: lightColors.background,
       shouldPrintBackgrounds: true,
       baseURL: ANDROID_RESOURCE_URL,
     });
