@@ -1,0 +1,156 @@
+import {
+  countSounds,
+  createWaitingBoard,
+  updateProfile,
+} from '../support/timer';
+import { TimerDriver } from '../support/timerDriver';
+
+const IN_APP_ONCE = { inApp: 1, notification: 0 };
+const NOTIFICATION_ONCE = { inApp: 0, notification: 1 };
+
+let driver: TimerDriver;
+
+beforeEach(async () => {
+  driver = await TimerDriver.launch();
+});
+
+describe('a timer sounds exactly once', () => {
+  test('in the foreground', async () => {
+    await driver.start();
+    await driver.advanceTime(70_000);
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+
+  test('when the app goes to the background in the last second', async () => {
+    await driver.start();
+    await driver.advanceTime(59_700);
+    await driver.setLifecycleState('background');
+    await driver.advanceTime(300);
+    expect(countSounds(driver.phone)).toEqual(NOTIFICATION_ONCE);
+  });
+
+  test('when the app resumes in the last second', async () => {
+    await driver.start();
+    await driver.setLifecycleState('background');
+    await driver.advanceTime(59_700);
+    await driver.setLifecycleState('foreground');
+    await driver.advanceTime(10_000);
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+
+  test('when the process is killed in the last second', async () => {
+    await driver.start();
+    await driver.advanceTime(59_700);
+    driver.kill();
+    await driver.advanceTime(4000);
+    await driver.restart();
+    expect(countSounds(driver.phone)).toEqual(NOTIFICATION_ONCE);
+  });
+
+  test('when scheduling fails as the app goes to the background in the last second', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    await driver.start();
+    await driver.advanceTime(59_990);
+    driver.phone.notificationScheduler.failNext('schedule');
+    await driver.setLifecycleState('background');
+    await driver.advanceTime(4000);
+    await driver.setLifecycleState('foreground');
+    expect(countSounds(driver.phone)).toEqual(NOTIFICATION_ONCE);
+  });
+
+  test('when the app resumes after the notification sounded', async () => {
+    await driver.start();
+    await driver.setLifecycleState('background');
+    await driver.advanceTime(90_000);
+    await driver.setLifecycleState('foreground');
+    expect(countSounds(driver.phone)).toEqual(NOTIFICATION_ONCE);
+  });
+
+  test('when the app launches after zero with notifications denied', async () => {
+    driver.phone.notificationScheduler.permission = 'denied';
+    await driver.start();
+    driver.kill();
+    await driver.advanceTime(90_000);
+    await driver.restart();
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+
+  test('when the app launches after zero and the alarm has not fired', async () => {
+    await driver.start();
+    driver.kill();
+    jest.setSystemTime(Date.now() + 90_000);
+    await driver.restart();
+    await driver.advanceTime(120_000);
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+
+  test('when the app restarts while the finish is shown', async () => {
+    await driver.start();
+    await driver.advanceTime(60_000);
+    await driver.restart();
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+
+  test('when storage is full', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    await driver.start();
+    driver.phone.setStorageFull(true);
+    await driver.advanceTime(70_000);
+    await driver.services.timers.reconcile();
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+
+  test('when two timers end together', async () => {
+    const secondBoardId = await createWaitingBoard(
+      driver.services,
+      driver.profileId,
+    );
+    await driver.start();
+    await driver.start(60, secondBoardId);
+    await driver.advanceTime(70_000);
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+
+  test('when the clock was set back an hour', async () => {
+    await driver.start();
+    driver.phone.clock.advance(-3_600_000);
+    await driver.advanceTime(62_000);
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+});
+
+test('the sound plays at zero and not before', async () => {
+  await driver.start();
+  await driver.advanceTime(59_999);
+  expect(driver.phone.audioPlayer.playedNames).toEqual([]);
+  await driver.advanceTime(1);
+  expect(driver.phone.audioPlayer.playedNames).toEqual(['timer_chime.wav']);
+});
+
+test('the voice follows the sound', async () => {
+  await driver.start();
+  await driver.advanceTime(62_000);
+  expect(driver.phone.audioPlayer.playedNames).toEqual([
+    'timer_chime.wav',
+    'prompt_times_up.m4a',
+  ]);
+});
+
+test('a child whose voice setting is off hears the sound alone', async () => {
+  await updateProfile(driver.services, driver.profileId, {
+    isVoiceEnabled: false,
+  });
+  await driver.start();
+  await driver.advanceTime(62_000);
+  expect(driver.phone.audioPlayer.playedNames).toEqual(['timer_chime.wav']);
+});
+
+test('"Vibrate only" vibrates and plays nothing', async () => {
+  await driver.services.settings.updateSettings({ timerSound: 'vibrate' });
+  await driver.start();
+  await driver.advanceTime(62_000);
+  expect(driver.phone.audioPlayer.playedNames).toEqual([]);
+  expect(driver.phone.device.vibrationCount).toBe(1);
+});
+
+afterEach(() => jest.restoreAllMocks());
