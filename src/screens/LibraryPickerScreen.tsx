@@ -42,7 +42,6 @@ export function LibraryPickerScreen({
       }
     >
       <LibraryBrowser
-        mode="pick"
         initialCategory={role === 'step' ? undefined : ROLE_CATEGORIES[role]}
         maxSelectionCount={getRemainingItemCount(draft.values, role)}
         onPick={addContents}

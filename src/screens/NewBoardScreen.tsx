@@ -35,7 +35,8 @@ export function NewBoardScreen({
   function createBoard(boardType: BoardType): void {
     setHasSubmitted(true);
     if (nameError) {
-      // Focusing the field also scrolls it into view.
+      // The field scrolls into view when it gains the focus, which it may already have.
+      nameInput.current?.blur();
       nameInput.current?.focus();
       return;
     }

@@ -3,7 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoardValues } from '../../domain/boardDraft';
-import { getStockImageId } from '../../domain/stockIds';
+import {
+  DEFAULT_FINISH_IMAGE_ID,
+  DEFAULT_WAIT_IMAGE_ID,
+} from '../../domain/waitTimer';
 import { usePersistDrafts } from '../../hooks/usePersistDrafts';
 import { updateBoardOptions } from '../../store/draftStore';
 import { CARD_GAP, spacing } from '../../theme';
@@ -19,8 +22,8 @@ const FIELDS = ['waitImageId', 'finishImageId'] as const;
 type Field = (typeof FIELDS)[number];
 
 const DEFAULT_IMAGE_IDS: Record<Field, string> = {
-  waitImageId: getStockImageId('wait'),
-  finishImageId: getStockImageId('all_done'),
+  waitImageId: DEFAULT_WAIT_IMAGE_ID,
+  finishImageId: DEFAULT_FINISH_IMAGE_ID,
 };
 
 export function WaitingPictures({
