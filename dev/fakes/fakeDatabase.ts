@@ -120,7 +120,7 @@ export class FakeDatabase extends WriteFaults {
     driver: SqlDriver,
     statement: SqlStatement,
   ): SqlRow[] {
-    const { sql, parameters } = statement;
+    const { sql } = statement;
     const isWrite = WRITE_PATTERN.test(sql);
     const isCommit = COMMIT_PATTERN.test(sql);
     const pendingWrites = this.transaction?.writes ?? [];
@@ -128,7 +128,12 @@ export class FakeDatabase extends WriteFaults {
       this.applyWriteFaults(sql, isCommit);
     }
 
-    const rows = this.query(sql, parameters);
+    if (ROLLBACK_PATTERN.test(sql)) {
+      // The statement throws if SQLite has already rolled back by itself.
+      this.endTransaction();
+    }
+
+    const rows = this.runStatement(statement);
 
     if (isWrite) {
       pendingWrites.push(statement);
@@ -136,13 +141,22 @@ export class FakeDatabase extends WriteFaults {
     if (BEGIN_PATTERN.test(sql)) {
       this.transaction = { owner: driver, writes: [] };
       this.transactionMutex.acquire();
-    } else if (ROLLBACK_PATTERN.test(sql)) {
-      this.endTransaction();
     } else if (isCommit || (isWrite && this.transaction === null)) {
       this.endTransaction();
       this.commits.emit(pendingWrites);
     }
     return rows;
+  }
+
+  /** `PRAGMA max_page_count` makes SQLite itself report a full disk. */
+  private runStatement({ sql, parameters }: SqlStatement): SqlRow[] {
+    try {
+      return this.query(sql, parameters);
+    } catch (error) {
+      throw String(error).includes('database or disk is full')
+        ? new StorageFullError(sql, { cause: error })
+        : error;
+    }
   }
 
   private applyWriteFaults(sql: string, isCommit: boolean): void {

@@ -22,6 +22,8 @@ export interface FileStorage {
   removePath(path: string): Promise<void>;
   /** Reads UTF-8. */
   readText(path: string): Promise<string>;
+  /** The first `byteCount` bytes, one character per byte. */
+  readPrefix(path: string, byteCount: number): Promise<string>;
   /** Writes UTF-8. The parent of `path` must exist. */
   writeText(path: string, text: string): Promise<void>;
   /** A URI for `path` that `<Image>` can load. */

@@ -69,3 +69,13 @@ export function getRoutineDayStart(now: number): number {
     ? todayStart
     : setHours(subDays(today, 1), DAILY_RESET_HOUR).getTime();
 }
+
+/** The reward that the child works for: the chosen one, or the only one on offer. */
+export function findReward(
+  rewards: readonly BoardItem[],
+  rewardItemId: string | null,
+): BoardItem | undefined {
+  return rewards.length === 1
+    ? rewards[0]
+    : rewards.find(reward => reward.id === rewardItemId);
+}

@@ -4,18 +4,20 @@ import { useServices } from './useServices';
 const COOLDOWN_MS = 500;
 
 /**
- * Returns a function that runs `action` unless the previous call was less than
- * half a second ago, because the next card moves under the child's finger.
+ * Returns a function that runs `action` unless the previous call, run or
+ * ignored, was less than half a second ago. The next card moves under the
+ * child's finger, so a burst of taps of any length must count as one.
  */
 export function useTapGuard(): (action: () => void) => void {
   const { clock } = useServices().adapters;
-  const lastActionAt = useRef(-Infinity);
+  const lastTapAt = useRef(-Infinity);
   return useCallback(
     action => {
       const now = clock.getTime();
       // The absolute value keeps a clock that was set back from blocking taps.
-      if (Math.abs(now - lastActionAt.current) >= COOLDOWN_MS) {
-        lastActionAt.current = now;
+      const isNewTap = Math.abs(now - lastTapAt.current) >= COOLDOWN_MS;
+      lastTapAt.current = now;
+      if (isNewTap) {
         action();
       }
     },

@@ -27,7 +27,7 @@ import { ReorderBoardsScreen } from '../screens/ReorderBoardsScreen';
 import { ShareBoardScreen } from '../screens/ShareBoardScreen';
 import { TimerSoundScreen } from '../screens/TimerSoundScreen';
 import { useTheme } from '../theme';
-import { renderGuardedScreen } from './LockGuard';
+import { renderGuardedScreen, renderPlayerScreen } from './LockGuard';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -71,6 +71,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen
           name="Player"
           getComponent={() => PlayerScreen}
+          layout={renderPlayerScreen}
           options={{ gestureEnabled: false }}
         />
         <Stack.Group screenLayout={renderGuardedScreen}>

@@ -14,6 +14,8 @@ export interface Playback {
 export interface AudioService {
   /** Plays the clips in order and skips null ids. Ignored during an alert. */
   playClips(audioIds: readonly (string | null)[]): Playback;
+  /** Has no effect on an alert. */
+  stopClips(): void;
   /** Plays `sources` in order. `playClips` cannot interrupt them. */
   playAlert(sources: readonly MediaSource[]): Playback;
 }
@@ -23,6 +25,11 @@ export function createAudioService(
   media: MediaService,
 ): AudioService {
   let current: { isAlert: boolean } | null = null;
+
+  function stopPlayer(): void {
+    current = null;
+    runDetached('AudioPlayer.stop', player.stop());
+  }
 
   function startPlayback(
     sources: readonly MediaSource[],
@@ -49,14 +56,13 @@ export function createAudioService(
     }
 
     if (sources.length === 0) {
-      runDetached('AudioPlayer.stop', player.stop());
+      stopPlayer();
     }
     return {
       result: playSources(),
       stop() {
         if (current === playback) {
-          current = null;
-          runDetached('AudioPlayer.stop', player.stop());
+          stopPlayer();
         }
       },
     };
@@ -72,6 +78,11 @@ export function createAudioService(
           (audioId === null ? null : media.getSource('audio', audioId)) ?? [],
       );
       return startPlayback(sources, false);
+    },
+    stopClips() {
+      if (current && !current.isAlert) {
+        stopPlayer();
+      }
     },
     playAlert: sources => startPlayback(sources, true),
   };

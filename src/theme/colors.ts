@@ -12,6 +12,7 @@ const tileColors = {
   onTile: '#1A1A1A',
   onTileMuted: '#6B6455',
   tileBadge: '#FFFFFF',
+  crossOut: '#D32F2F',
   boardTints: {
     schedule: [
       [0, '#FFF8D2'],

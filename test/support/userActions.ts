@@ -34,3 +34,11 @@ export async function typeText(
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();
 }
+
+export async function pressButtons(
+  ...names: (string | RegExp)[]
+): Promise<void> {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}

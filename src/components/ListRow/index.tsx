@@ -15,6 +15,8 @@ import { Touchable } from '../Touchable';
 
 export interface ListRowProps {
   title: string;
+  /** What a screen reader says, when `title` alone does not name the action. */
+  label?: string;
   description?: string;
   icon?: LucideIcon;
   /** Replaces the icon, for example with a `Picture`. */
@@ -65,6 +67,7 @@ function RowIndicator({
 /** A row of a settings section or a sheet. The whole row is the control. */
 export function ListRow({
   title,
+  label = title,
   description,
   icon: Icon,
   leading,
@@ -82,7 +85,7 @@ export function ListRow({
   return (
     <Touchable
       role={isButton ? 'button' : kind}
-      label={title}
+      label={label}
       accessibilityHint={description}
       aria-checked={isButton ? undefined : isChecked}
       disabled={isDisabled}

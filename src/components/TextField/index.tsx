@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { countCharacters } from '../../domain/text';
+import { recordActivity } from '../../store/activityStore';
 import {
   createThemedStyles,
   MAX_FONT_SCALE,
@@ -62,6 +63,7 @@ export function TextField({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
+        onChange={recordActivity}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { recordActivity } from '../../store/activityStore';
 import { createThemedStyles } from '../../theme';
 
 interface TouchableProps extends Omit<
@@ -23,6 +24,7 @@ export function Touchable({
   label,
   style,
   disabled,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const styles = useStyles();
@@ -34,6 +36,11 @@ export function Touchable({
     <Pressable
       aria-label={label}
       disabled={disabled}
+      onPress={event => {
+        // A screen reader or the Enter key presses without a touch.
+        recordActivity();
+        onPress?.(event);
+      }}
       onPointerDown={() => {
         isPointerDown.current = true;
       }}

@@ -1,0 +1,113 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { BoardSummary } from '../../domain/types';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useLayout } from '../../hooks/useLayout';
+import { CARD_GAP, spacing, touchTargets } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Skeleton } from '../Skeleton';
+import { BoardCard, type BoardCardActions } from './BoardCard';
+
+interface BoardGridProps extends BoardCardActions {
+  /** Undefined while loading. */
+  boards: readonly BoardSummary[] | undefined;
+  isLocked: boolean;
+  onCreate(): void;
+  onEndReached(): void;
+}
+
+const MIN_CARD_WIDTH = 200;
+const LARGE_FONT_SCALE = 1.5;
+const CARD_TEXT_HEIGHT = 64;
+
+export function BoardGrid({
+  boards,
+  isLocked,
+  onCreate,
+  onEndReached,
+  ...actions
+}: BoardGridProps): ReactNode {
+  const { t } = useTranslation();
+  const { contentWidth, height, fontScale, isShort } = useLayout();
+  const paddingBottom = useBottomInset();
+
+  const minColumnCount = fontScale >= LARGE_FONT_SCALE ? 1 : 2;
+  const columnCount = Math.max(
+    minColumnCount,
+    Math.floor(contentWidth / (MIN_CARD_WIDTH * fontScale)),
+  );
+  const cardWidth = Math.floor(
+    (contentWidth - CARD_GAP * (columnCount - 1)) / columnCount,
+  );
+  const tileHeight = Math.min(
+    Math.round(cardWidth * 0.72),
+    isShort ? 104 : 200,
+  );
+  const rowHeight = tileHeight + CARD_TEXT_HEIGHT;
+
+  if (!boards) {
+    return (
+      <Skeleton columnCount={columnCount} rowCount={3} rowHeight={rowHeight} />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="heading">
+        {t('home.boards')}
+      </AppText>
+      {!isLocked && (
+        <Button
+          variant="contrast"
+          size="compact"
+          label={t('home.newBoard')}
+          icon={Plus}
+          onPress={onCreate}
+        />
+      )}
+    </View>
+  );
+  return (
+    <FlatList
+      // FlatList cannot change its column count while mounted.
+      key={columnCount}
+      data={boards}
+      numColumns={columnCount}
+      initialNumToRender={Math.floor(height / rowHeight)}
+      windowSize={3}
+      onEndReached={onEndReached}
+      ListHeaderComponent={header}
+      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      renderItem={({ item }) => (
+        <BoardCard
+          board={item}
+          width={cardWidth}
+          tileHeight={tileHeight}
+          isLocked={isLocked}
+          {...actions}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: CARD_GAP,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+  },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+    minHeight: touchTargets.adult,
+  },
+  row: { gap: CARD_GAP },
+});

@@ -1,0 +1,83 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LibraryEntry } from '../../domain/libraryRows';
+import type { ItemCategory, ItemContent } from '../../domain/types';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { showToast } from '../../store/toastStore';
+import { maxWidths, spacing } from '../../theme';
+import { Button } from '../Button';
+import { LibraryGrid } from '../LibraryGrid';
+
+interface LibraryBrowserProps {
+  initialCategory?: ItemCategory;
+  maxSelectionCount: number;
+  /** Receives copies, in the order in which they were selected. */
+  onPick(contents: ItemContent[]): void;
+  onCreate(label: string): void;
+}
+
+/** Picks several library items at once. */
+export function LibraryBrowser({
+  initialCategory,
+  maxSelectionCount,
+  onPick,
+  onCreate,
+}: LibraryBrowserProps): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const [selection, setSelection] = useState<readonly LibraryEntry[]>([]);
+  const selectedIds = selection.map(entry => entry.id);
+
+  function toggleEntry(entry: LibraryEntry): void {
+    if (selectedIds.includes(entry.id)) {
+      setSelection(selection.filter(({ id }) => id !== entry.id));
+    } else if (selection.length < maxSelectionCount) {
+      setSelection([...selection, entry]);
+    } else {
+      showToast(
+        t('library.selectionFull', { count: maxSelectionCount }),
+        'info',
+      );
+    }
+  }
+
+  return (
+    <>
+      <LibraryGrid
+        initialFilter={initialCategory}
+        selectedIds={selectedIds}
+        onPress={toggleEntry}
+        onCreate={onCreate}
+      />
+      {selection.length > 0 && (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <Button
+            label={t('library.add', { count: selection.length })}
+            icon={Plus}
+            onPress={() =>
+              onPick(
+                selection.map(({ label, imageId, audioId }) => ({
+                  label,
+                  imageId,
+                  audioId,
+                })),
+              )
+            }
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    alignSelf: 'center',
+    maxWidth: maxWidths.column,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    width: '100%',
+  },
+});

@@ -1,0 +1,76 @@
+import { memo, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { LibraryFilter } from '../../domain/libraryRows';
+import { ITEM_CATEGORIES } from '../../domain/types';
+import { i18n } from '../../i18n';
+import { spacing } from '../../theme';
+import { Chip } from '../Chip';
+
+interface CategoryFilterProps {
+  filter: LibraryFilter;
+  hasOwnFilter: boolean;
+  onChange(filter: LibraryFilter): void;
+}
+
+export function getFilterName(filter: LibraryFilter): string {
+  return filter === 'all' || filter === 'own'
+    ? i18n.t(`library.filters.${filter}`)
+    : i18n.t(`categories.${filter}`);
+}
+
+export const CategoryFilter = memo(function CategoryFilterContent({
+  filter,
+  hasOwnFilter,
+  onChange,
+}: CategoryFilterProps): ReactNode {
+  const { t } = useTranslation();
+  const scrollView = useRef<ScrollView>(null);
+  const initialFilter = useRef(filter);
+  const filters: LibraryFilter[] = [
+    'all',
+    ...(hasOwnFilter ? (['own'] as const) : []),
+    ...ITEM_CATEGORIES,
+  ];
+
+  function revealChip(x: number): void {
+    scrollView.current?.scrollTo({ x: x - spacing.xxl, animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <View
+        role="radiogroup"
+        aria-label={t('library.category')}
+        style={styles.chips}
+      >
+        {filters.map(option => (
+          <View
+            key={option}
+            onLayout={
+              option === initialFilter.current
+                ? event => revealChip(event.nativeEvent.layout.x)
+                : undefined
+            }
+          >
+            <Chip
+              label={getFilterName(option)}
+              isSelected={option === filter}
+              onPress={() => onChange(option)}
+            />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  chips: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,96 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { BoardItem } from '../../domain/types';
+import { useCurrentProfile } from '../../hooks/queries/profileQueries';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { getSpokenLabel } from '../../utils/getSpokenLabel';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { CURRENT_FINISH_BUTTON_SIZE } from './FinishButton';
+
+interface LargeCardFaceProps {
+  item: BoardItem;
+  /** "Now", "First" or "Then". */
+  tag: string;
+  /** Leaves room for the check mark, and highlights the tag. */
+  isCurrent: boolean;
+  onPress(item: BoardItem): void;
+  /** The picture. */
+  children: ReactNode;
+}
+
+const LONG_LABEL_LENGTH = 16;
+
+/** The part of a large card that speaks when tapped. */
+export function LargeCardFace({
+  item,
+  tag,
+  isCurrent,
+  onPress,
+  children,
+}: LargeCardFaceProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isVoiceEnabled } = useCurrentProfile();
+  return (
+    <Touchable
+      role="button"
+      label={getSpokenLabel(item)}
+      accessibilityHint={tag}
+      onPress={() => onPress(item)}
+      style={styles.face}
+    >
+      <View style={styles.picture}>{children}</View>
+      <View style={[styles.tag, isCurrent && styles.currentTag]}>
+        <AppText
+          variant="label"
+          color={isCurrent ? 'onContrast' : 'text'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {tag}
+        </AppText>
+      </View>
+      {isVoiceEnabled && item.audioId !== null && (
+        <View style={styles.speaker}>
+          <Volume2 color={colors.textSecondary} size={24} />
+        </View>
+      )}
+      <View style={isCurrent && styles.labelBesideButton}>
+        <AppText
+          variant={item.label.length > LONG_LABEL_LENGTH ? 'title' : 'display'}
+          align={isCurrent ? undefined : 'center'}
+        >
+          {item.label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  face: {
+    borderRadius: radii.xl,
+    flexGrow: 1,
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingBottom: 10,
+  },
+  picture: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
+  tag: {
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: radii.round,
+    left: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 5,
+    position: 'absolute',
+    top: 12,
+  },
+  currentTag: { backgroundColor: colors.contrast },
+  speaker: { position: 'absolute', right: spacing.md, top: spacing.md },
+  labelBesideButton: {
+    justifyContent: 'center',
+    minHeight: CURRENT_FINISH_BUTTON_SIZE,
+    paddingRight: CURRENT_FINISH_BUTTON_SIZE,
+  },
+}));

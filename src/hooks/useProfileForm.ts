@@ -1,0 +1,118 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_PROFILE_NAME_LENGTH } from '../domain/limits';
+import type {
+  ProfileContents,
+  ProfileOptions,
+} from '../services/profileService';
+import { requestConfirmation } from '../store/confirmationStore';
+import {
+  changeProfileDraft,
+  useProfileDraftStore,
+} from '../store/profileDraftStore';
+import { getNameError } from '../utils/getNameError';
+import { getProfileName } from '../utils/getProfileName';
+import { runDetached } from '../utils/logError';
+import {
+  useDeleteProfile,
+  useProfiles,
+  useSaveProfile,
+} from './queries/profileQueries';
+import { useDiscardPrompt } from './useDiscardPrompt';
+import { useServices } from './useServices';
+
+interface ProfileForm {
+  values: ProfileOptions;
+  nameError: string | null;
+  isSaving: boolean;
+  canDelete: boolean;
+  changeValues(changes: Partial<ProfileOptions>): void;
+  saveProfile(): void;
+  requestDeletion(): void;
+}
+
+const NEW_PROFILE: ProfileOptions = {
+  name: '',
+  imageId: null,
+  isVoiceEnabled: true,
+  isMotionReduced: false,
+  isCountdownVisible: true,
+};
+
+/** The state and actions of the child editor. A null `profileId` adds a child. */
+export function useProfileForm(profileId: string | null): ProfileForm {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const routeKey = useRoute().key;
+  const services = useServices();
+  const profiles = useProfiles();
+  const saving = useSaveProfile(profileId);
+  const deletion = useDeleteProfile();
+  const counting = useMutation({
+    mutationFn: (id: string) => services.profiles.countContents(id),
+  });
+  const changes = useProfileDraftStore(draft =>
+    draft.routeKey === routeKey ? draft.changes : null,
+  );
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const allowLeaving = useDiscardPrompt(changes !== null, () =>
+    runDetached('discardProfileDraft', services.profiles.discardProfileDraft()),
+  );
+
+  const storedProfile = profiles.find(profile => profile.id === profileId);
+  const values = { ...(storedProfile ?? NEW_PROFILE), ...changes };
+  const name = values.name.trim();
+  // The default child may stay unnamed, so that comfort settings need no typing.
+  const isNameOptional = storedProfile?.name === '';
+  const nameError =
+    isNameOptional && name === ''
+      ? null
+      : getNameError(name, MAX_PROFILE_NAME_LENGTH);
+  const isSaving = saving.isPending || saving.isSuccess;
+
+  function leaveScreen(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function confirmDeletion(
+    { boardCount, entryCount }: ProfileContents,
+    id: string,
+  ): void {
+    requestConfirmation({
+      icon: Trash,
+      title: t('profiles.deleteTitle', {
+        name: getProfileName(storedProfile ?? values),
+      }),
+      message: t('profiles.deleteMessage', {
+        boards: t('profiles.boardCount', { count: boardCount }),
+        entries: t('profiles.entryCount', { count: entryCount }),
+      }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deletion.mutate(id, { onSuccess: leaveScreen }),
+    });
+  }
+
+  return {
+    values,
+    nameError: hasTriedToSave ? nameError : null,
+    isSaving,
+    canDelete: storedProfile !== undefined && profiles.length > 1,
+    changeValues: newChanges => changeProfileDraft(routeKey, newChanges),
+    saveProfile() {
+      setHasTriedToSave(true);
+      if (nameError === null) {
+        saving.mutate({ ...values, name }, { onSuccess: leaveScreen });
+      }
+    },
+    requestDeletion() {
+      if (storedProfile) {
+        counting.mutate(storedProfile.id, { onSuccess: confirmDeletion });
+      }
+    },
+  };
+}

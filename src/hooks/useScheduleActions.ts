@@ -1,0 +1,89 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import {
+  getDoneProgress,
+  NO_PROGRESS,
+  SKIPPED_PROGRESS,
+} from '../domain/schedule';
+import { getStockAudioId } from '../domain/stockIds';
+import type { BoardItem } from '../domain/types';
+import { requestConfirmation } from '../store/confirmationStore';
+import { getSpokenLabel } from '../utils/getSpokenLabel';
+import { useScheduleMutations } from './queries/scheduleQueries';
+import { useAdultAction } from './useLock';
+import { useServices } from './useServices';
+import { useTapGuard } from './useTapGuard';
+import type { Speak } from './useVoice';
+
+export interface ScheduleActions {
+  speakItem(item: BoardItem): void;
+  chooseReward(reward: BoardItem): void;
+  finishStep(step: BoardItem): void;
+  /** A child may undo a done step; only an adult may undo "Not today". */
+  undoStep(step: BoardItem): void;
+  skipStep(step: BoardItem): void;
+  resetSchedule(): void;
+}
+
+/** The result is stable, so that finishing one step does not re-render the others. */
+export function useScheduleActions(
+  boardId: string,
+  speak: Speak,
+): ScheduleActions {
+  const { t } = useTranslation();
+  const { clock } = useServices().adapters;
+  const mutations = useScheduleMutations(boardId);
+  const guardTap = useTapGuard();
+  const runAsAdult = useAdultAction();
+
+  return useMemo(
+    () => ({
+      speakItem: item =>
+        speak(
+          item.audioId,
+          item.isSkipped ? getStockAudioId('prompt_not_today') : null,
+        ),
+      chooseReward: reward => guardTap(() => mutations.chooseReward(reward.id)),
+      finishStep: step =>
+        guardTap(() => {
+          mutations.setStepProgress({
+            stepId: step.id,
+            progress: getDoneProgress(clock.getTime()),
+          });
+          AccessibilityInfo.announceForAccessibility(
+            t('schedule.stepDone', { label: getSpokenLabel(step) }),
+          );
+        }),
+      undoStep(step) {
+        function clearProgress(): void {
+          mutations.setStepProgress({ stepId: step.id, progress: NO_PROGRESS });
+        }
+        if (step.isSkipped) {
+          runAsAdult(clearProgress);
+        } else {
+          clearProgress();
+        }
+      },
+      skipStep: step =>
+        runAsAdult(() =>
+          mutations.setStepProgress({
+            stepId: step.id,
+            progress: SKIPPED_PROGRESS,
+          }),
+        ),
+      resetSchedule: () =>
+        runAsAdult(() =>
+          requestConfirmation({
+            icon: RotateCcw,
+            title: t('schedule.resetTitle'),
+            message: t('schedule.resetMessage'),
+            confirmLabel: t('schedule.resetConfirm'),
+            onConfirm: mutations.resetSchedule,
+          }),
+        ),
+    }),
+    [clock, guardTap, mutations, runAsAdult, speak, t],
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppBar } from '../components/AppBar';
+import { BirdLogo } from '../components/BirdLogo';
+import { BoardGrid } from '../components/BoardGrid';
+import { BoardMenu } from '../components/BoardMenu';
+import { EmptyHome } from '../components/EmptyHome';
+import { LoadError } from '../components/LoadError';
+import { LockButton } from '../components/LockButton';
+import { PendingResetNotice } from '../components/PendingResetNotice';
+import { ProfileSwitcher } from '../components/ProfileSwitcher';
+import { Screen } from '../components/Screen';
+import type { BoardSummary } from '../domain/types';
+import { usePagedBoards } from '../hooks/queries/boardQueries';
+import { useDailyResetCheck } from '../hooks/useDailyResetCheck';
+import { useIsLocked, useUnlockThen } from '../hooks/useLock';
+import { useOpenBoardEditor } from '../hooks/useOpenBoardEditor';
+import { usePickImportFile } from '../hooks/usePickImportFile';
+import { useUnlockedState } from '../hooks/useUnlockedState';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLocked = useIsLocked();
+  const unlockThen = useUnlockThen();
+  const openBoardEditor = useOpenBoardEditor();
+  const pickImportFile = usePickImportFile();
+  const checkDailyResets = useDailyResetCheck();
+  const { data: boards, isError, refetch, fetchNextPage } = usePagedBoards();
+  const [menuBoard, setMenuBoard] = useUnlockedState<BoardSummary>();
+
+  const openPlayer = useCallback(
+    ({ id }: BoardSummary) => {
+      // A tablet on the wall can stay in the foreground all night.
+      checkDailyResets();
+      navigation.navigate('Player', { boardId: id });
+    },
+    [checkDailyResets, navigation],
+  );
+  const editBoard = useCallback(
+    ({ id }: BoardSummary) => unlockThen(() => openBoardEditor(id)),
+    [openBoardEditor, unlockThen],
+  );
+
+  function openNewBoard(): void {
+    navigation.navigate('NewBoard');
+  }
+
+  function renderContent(): ReactNode {
+    if (isError) {
+      return <LoadError onRetry={refetch} />;
+    }
+    if (boards?.length === 0) {
+      return (
+        <EmptyHome
+          isLocked={isLocked}
+          onCreate={openNewBoard}
+          onImport={pickImportFile}
+        />
+      );
+    }
+    return (
+      <BoardGrid
+        boards={boards}
+        isLocked={isLocked}
+        onCreate={openNewBoard}
+        onOpen={openPlayer}
+        onEdit={editBoard}
+        onShowMenu={setMenuBoard}
+        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+      />
+    );
+  }
+
+  const actions = (
+    <>
+      <ProfileSwitcher />
+      <LockButton />
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <AppBar
+          title={t('common.appName')}
+          leading={<BirdLogo size={38} />}
+          actions={actions}
+        />
+      }
+    >
+      <PendingResetNotice />
+      {renderContent()}
+      <BoardMenu
+        board={menuBoard}
+        canReorder={(boards?.length ?? 0) > 1}
+        onClose={() => setMenuBoard(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppBar } from '../components/AppBar';
+import { Avatar } from '../components/Avatar';
+import { AvatarPicker } from '../components/AvatarPicker';
+import { Button } from '../components/Button';
+import { Columns } from '../components/Columns';
+import { ComfortOptions } from '../components/ComfortOptions';
+import { ListCard } from '../components/ListCard';
+import { ListRow } from '../components/ListRow';
+import { PictureField } from '../components/PictureField';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { TextField } from '../components/TextField';
+import { MAX_PROFILE_NAME_LENGTH } from '../domain/limits';
+import { useProfileForm } from '../hooks/useProfileForm';
+import type { RootScreenProps } from '../navigation/routes';
+import { spacing } from '../theme';
+
+export function ProfileEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ProfileEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { profileId } = route.params;
+  const form = useProfileForm(profileId);
+  const { values, changeValues } = form;
+
+  const identity = (
+    <>
+      <View style={styles.nameRow}>
+        <Avatar imageId={values.imageId} size={82} />
+        <View style={styles.nameField}>
+          <TextField
+            label={t('common.name')}
+            value={values.name}
+            characterLimit={MAX_PROFILE_NAME_LENGTH}
+            error={form.nameError}
+            autoCapitalize="words"
+            autoCorrect={false}
+            onChangeText={name => changeValues({ name })}
+          />
+        </View>
+      </View>
+      <Section title={t('profiles.picture')}>
+        <AvatarPicker
+          imageId={values.imageId}
+          onChange={imageId => changeValues({ imageId })}
+        />
+        <PictureField
+          draftKey="profile"
+          onChange={imageId => changeValues({ imageId })}
+        />
+      </Section>
+    </>
+  );
+  const options = (
+    <>
+      <Section title={t('profiles.comfort')}>
+        <ComfortOptions comfort={values} onChange={changeValues} />
+      </Section>
+      {form.canDelete && (
+        <ListCard>
+          <ListRow
+            isDestructive
+            icon={Trash}
+            title={t('profiles.delete')}
+            onPress={form.requestDeletion}
+          />
+        </ListCard>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <AppBar
+          title={t(profileId === null ? 'profiles.add' : 'profiles.edit')}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={form.isSaving}
+          onPress={form.saveProfile}
+        />
+      }
+    >
+      <Columns first={identity} second={options} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameRow: { flexDirection: 'row', gap: spacing.md },
+  nameField: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Celebration } from '../components/Celebration';
+import { DonePanel } from '../components/DonePanel';
+import { PlayerFrame } from '../components/PlayerFrame';
+import { RewardPicker } from '../components/RewardPicker';
+import { StepProgressBar } from '../components/StepProgressBar';
+import { ToDoPanel } from '../components/ToDoPanel';
+import { filterByRole } from '../domain/boardTemplate';
+import {
+  findReward,
+  getScheduleView,
+  isStepFinished,
+} from '../domain/schedule';
+import { getStockAudioId } from '../domain/stockIds';
+import type { BoardWithItems } from '../domain/types';
+import { useLayout } from '../hooks/useLayout';
+import { useScheduleActions } from '../hooks/useScheduleActions';
+import { useVoice } from '../hooks/useVoice';
+
+export function SchedulePlayerScreen({
+  board,
+  items,
+}: BoardWithItems): ReactNode {
+  const { isWide } = useLayout();
+  const speak = useVoice();
+  const actions = useScheduleActions(board.id, speak);
+
+  const steps = filterByRole(items, 'step');
+  const rewards = filterByRole(items, 'choice');
+  const reward = findReward(rewards, board.rewardItemId);
+  const { currentStep, nextSteps, finishedSteps } = getScheduleView(
+    steps,
+    board.visibleStepCount,
+  );
+
+  // When the routine moves on, say what comes next; opening the board is silent.
+  const speakProgress = useEffectEvent(() =>
+    currentStep
+      ? speak(currentStep.audioId)
+      : speak(getStockAudioId('prompt_all_done'), reward?.audioId ?? null),
+  );
+  const spokenStepId = useRef(currentStep?.id);
+  useEffect(() => {
+    if (spokenStepId.current !== currentStep?.id) {
+      spokenStepId.current = currentStep?.id;
+      speakProgress();
+    }
+  }, [currentStep?.id]);
+
+  if (rewards.length > 0 && !reward) {
+    return (
+      <RewardPicker
+        title={board.name}
+        rewards={rewards}
+        speak={speak}
+        onChoose={actions.chooseReward}
+      />
+    );
+  }
+  return (
+    <PlayerFrame title={board.name}>
+      <View style={[styles.fill, isWide && styles.sideBySide]}>
+        <View style={styles.main}>
+          <StepProgressBar steps={steps} />
+          {currentStep ? (
+            <ToDoPanel
+              steps={steps}
+              currentStep={currentStep}
+              nextSteps={nextSteps}
+              visibleStepCount={board.visibleStepCount}
+              reward={reward}
+              actions={actions}
+            />
+          ) : (
+            <Celebration reward={reward} />
+          )}
+        </View>
+        <DonePanel
+          steps={finishedSteps}
+          canReset={steps.some(isStepFinished) || rewards.length > 1}
+          actions={actions}
+        />
+      </View>
+    </PlayerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  main: { flex: 3 },
+});

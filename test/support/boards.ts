@@ -1,0 +1,41 @@
+import { screen, within } from '@testing-library/react-native';
+import type { BoardTemplate } from '../../src/domain/boardTemplate';
+import { buildSchedule } from './boardTemplates';
+import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
+
+export const TAP_GUARD_MS = 500;
+
+export function renderWithBoards(...templates: BoardTemplate[]) {
+  return renderApp({
+    async seed(services, { profileId }) {
+      for (const template of templates) {
+        await services.boards.createBoard(profileId, template);
+      }
+    },
+  });
+}
+
+export async function renderPlayer(template = buildSchedule()) {
+  const app = await renderWithBoards(template);
+  await pressButton(template.options.name);
+  return app;
+}
+
+export async function finishSteps(
+  app: { advanceTime(ms: number): Promise<void> },
+  ...labels: string[]
+): Promise<void> {
+  for (const label of labels) {
+    await pressButton(`Finish ${label}`);
+    await app.advanceTime(TAP_GUARD_MS);
+  }
+}
+
+/** The accessibility labels of the step cards in one of the player's two areas. */
+export function getStepLabels(area: 'to-do' | 'all-done'): string[] {
+  return within(screen.getByTestId(area))
+    .queryAllByRole('button')
+    .map(button => button.props.accessibilityLabel)
+    .filter(label => !/^(Finish |Reset$)/.test(label));
+}

@@ -1,0 +1,20 @@
+import type { Repositories } from '../../src/database/repositories';
+
+/** Stores a small photo, with `addReference` in the same transaction, and returns its id. */
+export function storePhoto(
+  { services, phone },
+  addReference: (
+    repositories: Repositories,
+    imageId: string,
+  ) => Promise<unknown>,
+): Promise<string> {
+  const path = '/cache/photo.jpg';
+  phone.fileStorage.writeBytes(path, Uint8Array.of(1, 2, 3));
+  return services.media.storeFiles(
+    [{ path, mime: 'image/jpeg', kind: 'image', durationMs: null }],
+    async (repositories, [imageId]) => {
+      await addReference(repositories, imageId);
+      return imageId;
+    },
+  );
+}
