@@ -8,6 +8,7 @@ import { TimerRing } from '../components/TimerRing';
 import { WaitDurationButton } from '../components/WaitDurationButton';
 import { WaitingChoices } from '../components/WaitingChoices';
 import { DEFAULT_WAIT_SECONDS } from '../domain/duration';
+import { getStockAudioId } from '../domain/stockIds';
 import type { BoardWithItems } from '../domain/types';
 import {
   DEFAULT_FINISH_IMAGE_ID,
@@ -16,6 +17,7 @@ import {
 } from '../domain/waitTimer';
 import { useLayout } from '../hooks/useLayout';
 import { useTimer } from '../hooks/useTimer';
+import { useVoice } from '../hooks/useVoice';
 import { spacing } from '../theme';
 import { getWaitingLayout } from '../utils/getWaitingLayout';
 
@@ -27,7 +29,8 @@ export function WaitingPlayerScreen({
     useLayout(),
     choices.length,
   );
-  const { state } = useTimer(board.id);
+  const speak = useVoice();
+  const { state, chosenItemId } = useTimer(board.id);
   const [customSeconds, setCustomSeconds] = useState<number | null>(null);
   // A custom duration applies to one wait; once started, the timer holds it.
   if (state !== 'idle' && customSeconds !== null) {
@@ -39,6 +42,16 @@ export function WaitingPlayerScreen({
     durationSeconds: customSeconds ?? board.waitSeconds ?? DEFAULT_WAIT_SECONDS,
   };
 
+  function speakStartPrompt(): void {
+    const chosenItem = choices.find(({ id }) => id === chosenItemId);
+    speak(
+      getStockAudioId('prompt_time_to_wait'),
+      ...(chosenItem?.audioId
+        ? [getStockAudioId('prompt_while_i_wait'), chosenItem.audioId]
+        : []),
+    );
+  }
+
   return (
     <PlayerFrame
       isScrollable
@@ -46,6 +59,7 @@ export function WaitingPlayerScreen({
       footer={
         <TimerControls
           target={target}
+          onStart={speakStartPrompt}
           idleAccessory={
             <WaitDurationButton
               seconds={target.durationSeconds}
@@ -57,14 +71,14 @@ export function WaitingPlayerScreen({
     >
       <AlertPermissionBanner target={target} />
       <View style={[styles.content, isSideBySide && styles.row]}>
-        <View style={[styles.ring, isSideBySide && styles.ringColumn]}>
+        <View style={[styles.ring, isSideBySide && styles.column]}>
           <TimerRing
             target={target}
             imageId={board.waitImageId ?? DEFAULT_WAIT_IMAGE_ID}
             size={ringSize}
           />
         </View>
-        <View style={isSideBySide && styles.choicesColumn}>
+        <View style={isSideBySide && styles.column}>
           {choices.length > 0 ? (
             <WaitingChoices
               boardId={board.id}
@@ -87,6 +101,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, justifyContent: 'space-evenly' },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
   ring: { alignItems: 'center' },
-  ringColumn: { flex: 1 },
-  choicesColumn: { flex: 1 },
+  column: { flex: 1 },
 });

@@ -64,6 +64,18 @@ test('a tapped choice speaks', async () => {
   expect(app.phone.audioPlayer.playedNames).toEqual(['draw.m4a']);
 });
 
+test('Start says "Time to wait" and the picked choice', async () => {
+  const app = await openWaitingPlayer();
+  await pressButton('Draw');
+  await pressButton('Start');
+  await app.advanceTime(2000);
+  expect(app.phone.audioPlayer.playedNames.slice(1)).toEqual([
+    'prompt_time_to_wait.m4a',
+    'prompt_while_i_wait.m4a',
+    'draw.m4a',
+  ]);
+});
+
 test('the last tapped choice stays highlighted after a restart', async () => {
   const app = await openWaitingPlayer();
   await pressButton('Read');

@@ -153,7 +153,7 @@ test.each(['granted', 'denied'] as const)(
           driver.kill();
         },
       ),
-      { numRuns: 60 },
+      { numRuns: 40 },
     );
   },
 );

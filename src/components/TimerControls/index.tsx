@@ -18,6 +18,8 @@ interface TimerControlsProps {
   target: TimerTarget;
   /** Shown beside Start while the timer is idle. */
   idleAccessory?: ReactNode;
+  /** Called once an idle timer has started, and not for a resumed one. */
+  onStart?(): void;
 }
 
 const COOLDOWN_MS = 500;
@@ -27,6 +29,7 @@ const MIN_BUTTON_WIDTH = 100;
 export function TimerControls({
   target,
   idleAccessory,
+  onStart,
 }: TimerControlsProps): ReactNode {
   const { t } = useTranslation();
   const { boardId, stepItemId } = target;
@@ -57,14 +60,15 @@ export function TimerControls({
   }
 
   function startTimer(): void {
-    const action = (timers: TimerService): Promise<void> =>
-      timers.startTimer(target);
+    mutate(timers => timers.startTimer(target), {
+      onSuccess: state === 'idle' ? () => onStart?.() : undefined,
+    });
+  }
+
+  function pressStart(): void {
     // A board has one timer, so this Start would cancel another step's.
-    if (state === 'idle' && boardState !== 'idle') {
-      runGuarded(action);
-    } else {
-      guardTap(() => mutate(action));
-    }
+    const isReplacing = state === 'idle' && boardState !== 'idle';
+    guardTap(isReplacing ? () => runAsAdult(startTimer) : startTimer);
   }
 
   return (
@@ -101,7 +105,7 @@ export function TimerControls({
           size={isActive ? 'regular' : 'child'}
           label={isStep && !isActive ? t('timer.startStep') : t('timer.start')}
           icon={Play}
-          onPress={startTimer}
+          onPress={pressStart}
           style={[wideStyle, !isActive && styles.mainButton]}
         />
       )}

@@ -9,7 +9,8 @@ interface CountdownDigitsProps {
   maxWidth: number;
 }
 
-const DIGIT_WIDTH_EM = 0.7;
+/** Fits 0, the widest digit of Metropolis Bold. */
+const DIGIT_WIDTH_EM = 0.72;
 const COLON_WIDTH_EM = 0.3;
 const LINE_HEIGHT_EM = 1.15;
 

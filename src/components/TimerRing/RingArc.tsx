@@ -76,7 +76,6 @@ export function RingArc({
         <Circle {...circle} fill={colors.surface} stroke={colors.timerTrack} />
         <AnimatedCircle
           {...circle}
-          testID="timer-arc"
           animatedProps={animatedProps}
           fill="none"
           stroke={timer.state === 'paused' ? colors.borderStrong : colors.timer}
