@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createSampleBoards } from '../../dev/sampleData';
 import type { Services } from '../../src/services';
+import { renderApp, type TestApp } from './renderApp';
 import { pressButton } from './userActions';
 
 export const PASSCODE = '2468';
@@ -45,4 +47,26 @@ export function enterSpelledDigits(): Promise<void> {
 
 export function queryKeypad(): unknown {
   return screen.queryByText('For grown-ups');
+}
+
+/** Launches the app locked by the passcode, with the four sample boards. */
+export function renderLockedApp(): Promise<TestApp> {
+  return renderApp({
+    async seed(services, { profileId }) {
+      await createSampleBoards(services, profileId, Date.now());
+      await seedPasscode(services);
+    },
+  });
+}
+
+export async function renderUnlockedApp(): Promise<TestApp> {
+  const app = await renderLockedApp();
+  await unlockWithPasscode();
+  return app;
+}
+
+/** Reads the lock indicator of Home, Settings or a player. */
+export function getLockState(): 'locked' | 'unlocked' {
+  const { props } = screen.getByLabelText(/^(Lock|Unlock)$/);
+  return props.accessibilityLabel === 'Unlock' ? 'locked' : 'unlocked';
 }

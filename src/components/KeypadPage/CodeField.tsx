@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type RefObject, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { PASSCODE_LENGTH } from '../../domain/lockPolicy';
@@ -10,7 +10,7 @@ interface CodeFieldProps {
   code: string;
   isInOverlay: boolean;
   onChange(code: string): void;
-  ref: Ref<TextInput>;
+  inputRef: RefObject<TextInput | null>;
 }
 
 /** Only a confirmation or an urgent overlay can open above the passcode prompt. */
@@ -32,11 +32,18 @@ export function CodeField({
   code,
   isInOverlay,
   onChange,
-  ref,
+  inputRef,
 }: CodeFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCovered = useIsCovered(isInOverlay);
+
+  // A closing modal returns the focus to the button that opened it, after `autoFocus`.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => inputRef.current?.focus());
+    return () => cancelAnimationFrame(frameId);
+  }, [inputRef, isCovered]);
+
   return (
     <View style={styles.field}>
       {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
@@ -47,7 +54,7 @@ export function CodeField({
       ))}
       {!isCovered && (
         <TextInput
-          ref={ref}
+          ref={inputRef}
           aria-label={t('passcode.field', {
             entered: code.length,
             total: PASSCODE_LENGTH,

@@ -74,7 +74,7 @@ export function KeypadPage({
             </AppText>
           ) : null}
           <CodeField
-            ref={inputRef}
+            inputRef={inputRef}
             code={code}
             isInOverlay={isInOverlay}
             onChange={changeCode}

@@ -25,6 +25,12 @@ export function PendingResetNotice(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  notice: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
   text: { flex: 1 },
 });
