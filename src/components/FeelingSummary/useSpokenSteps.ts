@@ -1,0 +1,28 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { getStockAudioId } from '../../domain/stockIds';
+import type { Speak } from '../../hooks/useVoice';
+
+export interface ActivityProps {
+  speak: Speak;
+  onEnd(): void;
+}
+
+/** Plays one of `clipKeys` every `stepDurationMs`, and returns the index of the current one. */
+export function useSpokenSteps(
+  clipKeys: readonly string[],
+  stepDurationMs: number,
+  { speak, onEnd }: ActivityProps,
+): number {
+  const [stepIndex, setStepIndex] = useState(0);
+  const finishStep = useEffectEvent(() =>
+    stepIndex + 1 < clipKeys.length ? setStepIndex(stepIndex + 1) : onEnd(),
+  );
+
+  useEffect(() => {
+    speak(getStockAudioId(clipKeys[stepIndex] ?? ''));
+    const timeout = setTimeout(() => finishStep(), stepDurationMs);
+    return () => clearTimeout(timeout);
+  }, [clipKeys, speak, stepDurationMs, stepIndex]);
+
+  return stepIndex;
+}

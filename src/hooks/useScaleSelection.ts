@@ -1,0 +1,87 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import {
+  type FeelingCard,
+  findMissingField,
+  isSavable,
+  type SelectionField,
+  type SizeOption,
+} from '../domain/feelingSelection';
+import type { Board } from '../domain/types';
+import {
+  createSelectionStore,
+  type SelectionStore,
+  updateSelection,
+} from '../store/feelingSelectionStore';
+import { QUESTION_AUDIO_IDS } from '../utils/feelingOptions';
+import { useSaveEntry } from './queries/historyQueries';
+import { useOnBackground } from './useOnBackground';
+import type { Speak } from './useVoice';
+
+interface ScaleSelection {
+  store: SelectionStore;
+  /** True once an entry with all three fields is saved. */
+  isFinished: boolean;
+  selectOption(field: SelectionField, option: FeelingCard | SizeOption): void;
+}
+
+/**
+ * Saves on the tap that fills the last of the three fields, in any order. A
+ * feeling and a size alone are saved on leaving the screen or the app.
+ */
+export function useScaleSelection(
+  board: Board,
+  speak: Speak,
+  guardTap: (action: () => void) => void,
+): ScaleSelection {
+  const navigation = useNavigation();
+  const { mutate, isPending, isError } = useSaveEntry(board);
+  const [store] = useState(createSelectionStore);
+  const [isFinished, setIsFinished] = useState(false);
+  const canSave = useStore(store, isSavable) && !isFinished;
+
+  function saveSelection(callbacks?: {
+    onSuccess(): void;
+    onError?(): void;
+  }): void {
+    const selection = store.getState();
+    if (isSavable(selection) && !isFinished) {
+      mutate(selection, callbacks);
+    }
+  }
+
+  function selectOption(
+    field: SelectionField,
+    option: FeelingCard | SizeOption,
+  ): void {
+    const changes = { [field]: option };
+    const missingField = findMissingField({ ...store.getState(), ...changes });
+    if (missingField !== undefined) {
+      updateSelection(store, changes);
+      speak(option.audioId, QUESTION_AUDIO_IDS[missingField]);
+      return;
+    }
+    guardTap(() => {
+      if (!isPending) {
+        updateSelection(store, changes);
+        saveSelection({ onSuccess: () => setIsFinished(true) });
+      }
+    });
+  }
+
+  useEffect(() => speak(QUESTION_AUDIO_IDS.feeling), [speak]);
+
+  useOnBackground(() => saveSelection());
+
+  usePreventRemove(canSave, ({ data: { action } }) => {
+    const leaveScreen = (): void => navigation.dispatch(action);
+    // A first failure keeps the choices. A second must not trap the child here.
+    saveSelection({
+      onSuccess: leaveScreen,
+      onError: isError ? leaveScreen : undefined,
+    });
+  });
+
+  return { store, isFinished, selectOption };
+}
