@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import type { DraftItem } from '../domain/boardDraft';
 import { ROLE_CATEGORIES } from '../domain/itemDraft';
 import type { ItemRole } from '../domain/types';
@@ -12,18 +13,21 @@ export function useOpenBoardItemEditor(): (
 ) => void {
   const navigation = useNavigation();
   const profileId = useCurrentProfile().id;
-  return ({ id, role, ...content }) => {
-    startItemDraft(
-      {
-        boardItem: { id: id ?? createId(), role },
-        libraryItemId: createId(),
-        profileId,
-        isNew: id === undefined,
-      },
-      { ...content, category: ROLE_CATEGORIES[role] },
-    );
-    // `pop` leaves the library picker, when that is where the call came from.
-    navigation.navigate('BoardEditor', undefined, { pop: true });
-    navigation.navigate('ItemEditor');
-  };
+  return useCallback(
+    ({ id, role, ...content }) => {
+      startItemDraft(
+        {
+          boardItem: { id: id ?? createId(), role },
+          libraryItemId: createId(),
+          profileId,
+          isNew: id === undefined,
+        },
+        { ...content, category: ROLE_CATEGORIES[role] },
+      );
+      // `pop` leaves the library picker, when that is where the call came from.
+      navigation.navigate('BoardEditor', undefined, { pop: true });
+      navigation.navigate('ItemEditor');
+    },
+    [navigation, profileId],
+  );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -67,6 +67,11 @@ export function BoardForm({
   const list = useRef<FlatList<DraftItem>>(null);
   const optionsColumn = useRef<ScrollView>(null);
   const getRowContent = useItemRowContent();
+  // Stable, so that typing the name does not render every row.
+  const reorderItems = useCallback(
+    (items: DraftItem[]) => setBoardItems(role, items),
+    [role],
+  );
   const exitEditor = useDraftExit(hasChanges(draft), closeBoardDraft);
   const saveBoard = useSaveBoardDraft(() => exitEditor(onSaved));
   const nameError = getNameError(name, MAX_BOARD_NAME_LENGTH);
@@ -128,7 +133,7 @@ export function BoardForm({
           ref={list}
           items={values.items[role]}
           getRowContent={getRowContent}
-          onReorder={items => setBoardItems(role, items)}
+          onReorder={reorderItems}
           header={
             <View style={styles.header}>
               {!isWide && mainFields}

@@ -2,6 +2,7 @@ import {
   type ForwardedRef,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -54,27 +55,26 @@ export function SortableList<Item extends { id: string }>({
 }: SortableListProps<Item>): ReactNode {
   const dragTranslation = useRef<SharedValue<number>>(null);
 
-  function renderRow({
-    item,
-    drag,
-    isActive,
-  }: RenderItemParams<Item>): ReactNode {
-    const index = items.indexOf(item);
-    return (
-      <View style={styles.cell}>
-        <SortableRow
-          {...getRowContent(item)}
-          index={index}
-          rowCount={items.length}
-          isDragging={isActive}
-          onDragStart={drag}
-          onMove={targetIndex =>
-            onReorder(moveElement(items, index, targetIndex))
-          }
-        />
-      </View>
-    );
-  }
+  const renderRow = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<Item>): ReactNode => {
+      const index = items.indexOf(item);
+      return (
+        <View style={styles.cell}>
+          <SortableRow
+            {...getRowContent(item)}
+            index={index}
+            rowCount={items.length}
+            isDragging={isActive}
+            onDragStart={drag}
+            onMove={targetIndex =>
+              onReorder(moveElement(items, index, targetIndex))
+            }
+          />
+        </View>
+      );
+    },
+    [items, getRowContent, onReorder],
+  );
 
   return (
     <DraggableFlatList

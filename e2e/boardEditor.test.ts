@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openPreview } from './support/openPreview';
+import { reloadPreview, seedPreview } from './support/previewPage';
+
+const ROW_HEIGHT = 86;
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openEditor(page, stepCount) {
+  await seedPreview(
+    page,
+    async ({ services, profileId, getStarterTemplate }, count) => {
+      const { options, items } = getStarterTemplate('schedule', true);
+      await services.boards.createBoard(profileId, {
+        options: { ...options, name: 'Morning' },
+        items: Array.from({ length: count }, (_item, index) => ({
+          ...items[0],
+          label: `Step ${index + 1}`,
+        })),
+      });
+    },
+    stepCount,
+  );
+  await clickButton(page, 'Options for Morning');
+  await clickButton(page, 'Edit');
+}
+
+async function dragRow(page, label, rowOffset) {
+  await page.getByTestId(`drag-handle-${label}`).hover();
+  const handle = await page.getByTestId(`drag-handle-${label}`).boundingBox();
+  await page.mouse.down();
+  for (
+    let distance = 0;
+    distance <= Math.abs(rowOffset) * ROW_HEIGHT;
+    distance += 10
+  ) {
+    await page.mouse.move(
+      handle.x + handle.width / 2,
+      handle.y + handle.height / 2 + Math.sign(rowOffset) * distance,
+    );
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await page.mouse.up();
+}
+
+/** Waits until the step buttons follow each other as in `numbers`. */
+function waitUntilOrdered(page, numbers) {
+  return page.waitForFunction(
+    expected =>
+      [...document.querySelectorAll('[aria-label^="Step "]')]
+        .filter(element => element.checkVisibility())
+        .map(element => element.getAttribute('aria-label'))
+        .join()
+        .includes(expected),
+    numbers.map(number => `Step ${number}`).join(),
+  );
+}
+
+test('a step dragged with the mouse keeps its new position after a reload', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 3);
+
+  await dragRow(page, 'Step 3', -2);
+  await waitUntilOrdered(page, [3, 1, 2]);
+  await clickButton(page, 'Save');
+  await page.getByRole('button', { name: 'Options for Morning' }).waitFor();
+  await reloadPreview(page);
+  await clickButton(page, 'Morning');
+
+  await waitUntilOrdered(page, [3, 1, 2]);
+});
+
+test('steps can be dragged repeatedly in a scrolled list', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 20);
+  await page.getByRole('button', { name: 'Step 1', exact: true }).hover();
+  await page.mouse.wheel(0, 7 * ROW_HEIGHT);
+
+  await dragRow(page, 'Step 9', 2);
+  await waitUntilOrdered(page, [8, 10, 11, 9, 12]);
+  await dragRow(page, 'Step 11', -2);
+
+  await waitUntilOrdered(page, [7, 11, 8, 10, 9, 12]);
+});
+
+test('a click on a handle leaves the rows usable', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 3);
+
+  await page.getByTestId('drag-handle-Step 2').click();
+  await clickButton(page, 'Step 1');
+
+  assert.equal(
+    await page.getByRole('textbox', { name: 'Label' }).inputValue(),
+    'Step 1',
+  );
+});
+
+test('a blank name is scrolled into view with its message', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 12);
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await page.getByText('Add a reward').scrollIntoViewIfNeeded();
+
+  await clickButton(page, 'Save');
+
+  await page.waitForFunction(
+    () =>
+      document.querySelector('[role="alert"]')?.getBoundingClientRect().top >
+      72,
+  );
+});
