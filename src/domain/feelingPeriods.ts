@@ -63,15 +63,17 @@ export function listDayStarts(now: number, dayCount: number): number[] {
 
 /** Splits a local day at its times of day, with no gap or overlap. */
 export function listDayParts(dayStart: number): DayPart[] {
-  const startTimes = DAY_PARTS.map(({ startHour }) =>
-    setHours(dayStart, startHour).getTime(),
-  );
-  return DAY_PARTS.map(({ startHour, timeOfDay }, index) => ({
-    dayStart,
-    timeOfDay,
-    startAt: setHours(dayStart, startHour).getTime(),
-    endAt: startTimes[index + 1] ?? getDayStart(dayStart, 1),
-  }));
+  return DAY_PARTS.map(({ startHour, timeOfDay }, index) => {
+    const nextPart = DAY_PARTS[index + 1];
+    return {
+      dayStart,
+      timeOfDay,
+      startAt: setHours(dayStart, startHour).getTime(),
+      endAt: nextPart
+        ? setHours(dayStart, nextPart.startHour).getTime()
+        : getDayStart(dayStart, 1),
+    };
+  });
 }
 
 /** `entries` must be sorted by `createdAt`, in either direction. */

@@ -1,7 +1,6 @@
 import {
   type InfiniteData,
   keepPreviousData,
-  skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -76,14 +75,15 @@ export function useHelperCounts(
   });
 }
 
-/** The data is undefined without a `boardId`, and null once the board is deleted. */
+/** The data is null without a `boardId` and once the board is deleted. */
 export function useFilterBoard(
   boardId: string | null,
 ): UseQueryResult<BoardWithItems | null> {
   const { boards } = useServices();
   return useQuery({
     queryKey: boardKeys.detail(boardId ?? ''),
-    queryFn: boardId === null ? skipToken : () => boards.findBoard(boardId),
+    queryFn: () => (boardId === null ? null : boards.findBoard(boardId)),
+    placeholderData: keepPreviousData,
   });
 }
 

@@ -1,0 +1,84 @@
+import { type ReactNode, useMemo } from 'react';
+import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
+import type { DayGroup } from '../../domain/feelingPeriods';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useEntryDeletion } from '../../hooks/useHistoryDeletion';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme';
+import { formatDay } from '../../utils/formatHistory';
+import { Section } from '../Section';
+import { EntryRow } from './EntryRow';
+
+interface HistoryListProps {
+  days: readonly DayGroup[];
+  todayStart: number;
+  /** Shown above the entries, or beside them in a wide window. */
+  patterns: ReactNode;
+  onEndReached(): void;
+}
+
+/** The entries under a heading for each day. */
+export function HistoryList({
+  days,
+  todayStart,
+  patterns,
+  onEndReached,
+}: HistoryListProps): ReactNode {
+  const { isWide } = useLayout();
+  const uses24HourClock = useServices().adapters.device.uses24HourClock();
+  const deleteEntry = useEntryDeletion();
+  const contentStyle = [styles.content, { paddingBottom: useBottomInset() }];
+  const sections = useMemo(
+    () =>
+      days.map(({ dayStart, entries }) => ({
+        key: String(dayStart),
+        dayStart,
+        data: entries,
+      })),
+    [days],
+  );
+
+  return (
+    <View style={styles.columns}>
+      {isWide && (
+        <ScrollView style={styles.fill} contentContainerStyle={contentStyle}>
+          {patterns}
+        </ScrollView>
+      )}
+      <SectionList
+        testID="history-list"
+        sections={sections}
+        ListHeaderComponent={
+          isWide ? null : <View style={styles.patterns}>{patterns}</View>
+        }
+        renderSectionHeader={({ section }) => (
+          <View style={styles.dayHeading}>
+            <Section title={formatDay(section.dayStart, todayStart)} />
+          </View>
+        )}
+        renderItem={({ item }) => (
+          <EntryRow
+            entry={item}
+            uses24HourClock={uses24HourClock}
+            onDelete={deleteEntry}
+          />
+        )}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={8}
+        windowSize={5}
+        onEndReached={onEndReached}
+        style={styles.fill}
+        contentContainerStyle={contentStyle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  patterns: { marginBottom: spacing.sm },
+  dayHeading: { paddingVertical: spacing.sm },
+});

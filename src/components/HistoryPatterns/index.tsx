@@ -1,0 +1,91 @@
+import { format } from 'date-fns/format';
+import { memo, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  getCardKey,
+  type HistoryStatistics,
+} from '../../domain/feelingStatistics';
+import type { HistoryWindow } from '../../hooks/queries/historyQueries';
+import { CARD_GAP, spacing } from '../../theme';
+import { formatDate } from '../../utils/formatHistory';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ColumnChart } from '../ColumnChart';
+import { Illustration } from '../Illustration';
+import { FeelingCounts } from './FeelingCounts';
+import { FeelingSheet } from './FeelingSheet';
+
+interface HistoryPatternsProps {
+  period: HistoryWindow;
+  statistics: HistoryStatistics;
+}
+
+const DAYS_PER_WEEK = 7;
+
+/** The counts and charts of the chosen period. */
+export const HistoryPatterns = memo(function HistoryPatterns({
+  period,
+  statistics,
+}: HistoryPatternsProps): ReactNode {
+  const { t } = useTranslation();
+  const [openFeelingKey, setOpenFeelingKey] = useState<string | null>(null);
+  const { entryCount, feelings, days, timesOfDay } = statistics;
+
+  if (entryCount === 0) {
+    return (
+      <Card style={styles.empty}>
+        <Illustration imageKey="ui_chart" size={56} />
+        <AppText variant="label" align="center">
+          {t('history.emptyPeriod', { dayCount: days.length })}
+        </AppText>
+      </Card>
+    );
+  }
+  const openFeeling = feelings.find(
+    feeling => getCardKey(feeling) === openFeelingKey,
+  );
+  const timeColumns = timesOfDay.map(({ timeOfDay, entryCount: count }) => {
+    const name = t(`history.timesOfDay.${timeOfDay}`);
+    return { name, axisLabel: name, count };
+  });
+  const dayColumns = days.map(({ dayStart, entryCount: count }) => ({
+    name: formatDate(dayStart),
+    axisLabel: format(dayStart, days.length > DAYS_PER_WEEK ? 'MMM d' : 'EEE'),
+    count,
+  }));
+  return (
+    <View style={styles.cards}>
+      <FeelingCounts
+        statistics={statistics}
+        onOpenFeeling={feeling => setOpenFeelingKey(getCardKey(feeling))}
+      />
+      <Card>
+        <ColumnChart
+          title={t('history.timeOfDay')}
+          columns={timeColumns}
+          color="chartAlternate"
+        />
+      </Card>
+      <Card>
+        <ColumnChart
+          title={t('history.perDay')}
+          columns={dayColumns}
+          color="chart"
+        />
+      </Card>
+      {openFeeling && (
+        <FeelingSheet
+          period={period}
+          feeling={openFeeling}
+          onClose={() => setOpenFeelingKey(null)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cards: { gap: CARD_GAP },
+  empty: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+});
