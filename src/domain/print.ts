@@ -37,17 +37,17 @@ export const PAPER_DIMENSIONS = {
 } as const;
 
 export const PAGE_METRICS = {
-  margin: 36,
+  margin: 30,
   contentWidth: 474,
   titleHeight: 56,
   headingHeight: 26,
-  rowGap: 10,
+  rowGap: 8,
   columnGap: 12,
 } as const;
 
 /** Cards have the same size on both papers, so that reprints match. */
 export const CARD_METRICS = {
-  strip: { columnCount: 1, width: 474, height: 82, pictureSize: 66 },
+  strip: { columnCount: 1, width: 474, height: 74, pictureSize: 62 },
   cards: { columnCount: 3, width: 150, height: 150, pictureSize: 92 },
 } as const;
 
@@ -74,7 +74,7 @@ export function isMostlyRightToLeft(labels: readonly string[]): boolean {
 export function getLabelFontSize(label: string, layout: PrintLayout): number {
   const length = countCharacters(label);
   if (layout === 'strip') {
-    return length <= 20 ? 24 : 18;
+    return length <= 18 ? 24 : 16;
   }
   return length <= 14 ? 16 : 12;
 }

@@ -11,12 +11,11 @@ import {
   type MissingMedia,
   planExport,
 } from './archive/planExport';
-import { getArchiveFileName, writeArchive } from './archive/writeArchive';
+import { writeArchive } from './archive/writeArchive';
 import type { CoreServices } from './coreServices';
 import { sendNewFile, type SendRequest } from './sendNewFile';
 
 export interface ExportPreview {
-  fileName: string;
   summary: ArchiveSummary;
   missingMedia: MissingMedia[];
 }
@@ -48,9 +47,7 @@ export function createArchiveService(core: CoreServices): ArchiveService {
   return {
     async previewExport(scope) {
       const plan = await planExport(core, scope);
-      const now = adapters.clock.getTime();
       return {
-        fileName: getArchiveFileName(scope, plan.content, now),
         summary: summarizeArchive(plan),
         missingMedia: plan.missingMedia,
       };

@@ -56,7 +56,7 @@ export function ExportPage({
     );
   }
 
-  const { fileName, summary, missingMedia } = preview;
+  const { summary, missingMedia } = preview;
   const [board] = summary.boards;
   const packageArtwork = <Illustration imageKey="ui_package" size={96} />;
   if (!board && summary.libraryItemCount === 0 && !scopePicker) {
@@ -71,16 +71,26 @@ export function ExportPage({
     );
   }
 
-  const artwork =
+  const introduction =
     scope.kind === 'board' && board ? (
-      <BoardThumbnail
-        type={board.type}
-        imageId={board.thumbnailId}
-        pictureSize={80}
-        style={styles.thumbnail}
+      <FileCard
+        artwork={
+          <BoardThumbnail
+            type={board.type}
+            imageId={board.thumbnailId}
+            pictureSize={80}
+            style={styles.thumbnail}
+          />
+        }
+        title={board.name}
+        message={t('share.intro')}
       />
     ) : (
-      packageArtwork
+      <FileCard
+        artwork={packageArtwork}
+        title={t('backup.heading')}
+        message={t('backup.intro')}
+      />
     );
   return (
     <Screen
@@ -92,13 +102,7 @@ export function ExportPage({
         <MissingMediaNotice missingMedia={missingMedia} />
       )}
       <Columns
-        first={
-          <FileCard
-            artwork={artwork}
-            title={fileName}
-            message={t(`${section}.intro`)}
-          />
-        }
+        first={introduction}
         second={
           <>
             {scopePicker}

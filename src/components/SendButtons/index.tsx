@@ -6,6 +6,7 @@ import type { FileSender } from '../../hooks/useFileSender';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { Card } from '../Card';
 import { TaskProgress } from '../TaskProgress';
 
 /** The footer of a screen that sends a file, with its progress and its failure. */
@@ -18,7 +19,9 @@ export function SendButtons({ sender }: { sender: FileSender }): ReactNode {
         <Banner tone="error" icon={CircleAlert} message={errorMessage} />
       )}
       {pendingDestination !== null && progress > 0 && (
-        <TaskProgress label={t('share.preparing')} progress={progress} />
+        <Card>
+          <TaskProgress label={t('share.preparing')} progress={progress} />
+        </Card>
       )}
       <ButtonRow>
         <Button

@@ -51,7 +51,7 @@ export function TaskProgress({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, paddingBottom: spacing.xs },
+  container: { gap: spacing.xs },
   labels: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
 });

@@ -18,7 +18,7 @@ const ARCHIVE_MIME = 'application/octet-stream';
 /** The part of the progress that copying takes; zipping takes the rest. */
 const COPY_FRACTION = 0.4;
 
-export function getArchiveFileName(
+function getArchiveFileName(
   scope: ExportScope,
   { boards, profiles }: ArchiveContent,
   now: number,
