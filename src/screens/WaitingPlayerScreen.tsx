@@ -25,8 +25,10 @@ export function WaitingPlayerScreen({
   board,
   items: choices,
 }: BoardWithItems): ReactNode {
+  const layout = useLayout();
+  const [bannerHeight, setBannerHeight] = useState(0);
   const { isSideBySide, ringSize, columnCount, pictureSize } = getWaitingLayout(
-    useLayout(),
+    { ...layout, height: layout.height - bannerHeight },
     choices.length,
   );
   const speak = useVoice();
@@ -69,28 +71,40 @@ export function WaitingPlayerScreen({
         />
       }
     >
-      <AlertPermissionBanner target={target} />
-      <View style={[styles.content, isSideBySide && styles.row]}>
-        <View style={[styles.ring, isSideBySide && styles.column]}>
-          <TimerRing
-            target={target}
-            imageId={board.waitImageId ?? DEFAULT_WAIT_IMAGE_ID}
-            size={ringSize}
-          />
+      <View style={styles.page}>
+        <View
+          onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+        >
+          <AlertPermissionBanner target={target} />
         </View>
-        <View style={isSideBySide && styles.column}>
-          {choices.length > 0 ? (
-            <WaitingChoices
-              boardId={board.id}
-              choices={choices}
-              columnCount={columnCount}
-              pictureSize={pictureSize}
+        <View
+          style={[
+            styles.content,
+            isSideBySide && styles.row,
+            isSideBySide && layout.isShort && styles.shortRow,
+          ]}
+        >
+          <View style={[styles.ring, isSideBySide && styles.column]}>
+            <TimerRing
+              target={target}
+              imageId={board.waitImageId ?? DEFAULT_WAIT_IMAGE_ID}
+              size={ringSize}
             />
-          ) : (
-            <FinishPreview
-              imageId={board.finishImageId ?? DEFAULT_FINISH_IMAGE_ID}
-            />
-          )}
+          </View>
+          <View style={isSideBySide && styles.column}>
+            {choices.length > 0 ? (
+              <WaitingChoices
+                boardId={board.id}
+                choices={choices}
+                columnCount={columnCount}
+                pictureSize={pictureSize}
+              />
+            ) : (
+              <FinishPreview
+                imageId={board.finishImageId ?? DEFAULT_FINISH_IMAGE_ID}
+              />
+            )}
+          </View>
         </View>
       </View>
     </PlayerFrame>
@@ -98,8 +112,11 @@ export function WaitingPlayerScreen({
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: spacing.xs },
   content: { flexGrow: 1, gap: spacing.md, justifyContent: 'space-evenly' },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
+  // Keeps the whole ring in view when the choices are taller and scroll.
+  shortRow: { alignItems: 'flex-start' },
   ring: { alignItems: 'center' },
   column: { flex: 1 },
 });

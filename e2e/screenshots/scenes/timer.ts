@@ -158,7 +158,7 @@ export const scenes: Scene[] = [
         page,
         async ({ services, createSampleChild, getStarterTemplate }) => {
           const boardId = await services.boards.createBoard(
-            await createSampleChild(services),
+            await createSampleChild(),
             getStarterTemplate('waiting', true),
           );
           await services.timers.startTimer({

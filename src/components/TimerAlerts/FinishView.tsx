@@ -24,7 +24,7 @@ interface FinishViewProps extends FinishContent {
 const MAX_DISC_SIZE = 460;
 /** The height of everything but the disc and its halo. */
 const STACKED_CHROME_HEIGHT = 340;
-const SHORT_CHROME_HEIGHT = 160;
+const SHORT_CHROME_HEIGHT = 180;
 const HALO_WIDTH = 16;
 
 export function FinishView({
