@@ -28,21 +28,17 @@ async function openEditor(page, stepCount) {
   await clickButton(page, 'Edit');
 }
 
-async function dragRow(page, label, rowOffset) {
-  await page.getByTestId(`drag-handle-${label}`).hover();
-  const handle = await page.getByTestId(`drag-handle-${label}`).boundingBox();
+async function dragRow(page, label, targetLabel) {
+  const handle = page.getByTestId(`drag-handle-${label}`);
+  await handle.hover();
   await page.mouse.down();
-  for (
-    let distance = 0;
-    distance <= Math.abs(rowOffset) * ROW_HEIGHT;
-    distance += 10
-  ) {
-    await page.mouse.move(
-      handle.x + handle.width / 2,
-      handle.y + handle.height / 2 + Math.sign(rowOffset) * distance,
-    );
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
+  // A scrolled list may scroll a little further when a row is lifted.
+  await page.waitForTimeout(1000);
+  const { x, y, width, height } = await page
+    .getByTestId(`drag-handle-${targetLabel}`)
+    .boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 6 });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.mouse.up();
 }
 
@@ -63,7 +59,7 @@ test('a step dragged with the mouse keeps its new position after a reload', asyn
   const page = await openPreview(context);
   await openEditor(page, 3);
 
-  await dragRow(page, 'Step 3', -2);
+  await dragRow(page, 'Step 3', 'Step 1');
   await waitUntilOrdered(page, [3, 1, 2]);
   await clickButton(page, 'Save');
   await page.getByRole('button', { name: 'Options for Morning' }).waitFor();
@@ -78,12 +74,17 @@ test('steps can be dragged repeatedly in a scrolled list', async context => {
   await openEditor(page, 20);
   await page.getByRole('button', { name: 'Step 1', exact: true }).hover();
   await page.mouse.wheel(0, 7 * ROW_HEIGHT);
+  await page.waitForFunction(
+    () =>
+      document.querySelector('[aria-label="Step 9"]').getBoundingClientRect()
+        .top < 300,
+  );
 
-  await dragRow(page, 'Step 9', 2);
-  await waitUntilOrdered(page, [8, 10, 11, 9, 12]);
-  await dragRow(page, 'Step 11', -2);
+  await dragRow(page, 'Step 9', 'Step 12');
+  await waitUntilOrdered(page, [8, 10, 11, 12, 9, 13]);
+  await dragRow(page, 'Step 9', 'Step 11');
 
-  await waitUntilOrdered(page, [7, 11, 8, 10, 9, 12]);
+  await waitUntilOrdered(page, [8, 10, 9, 11, 12, 13]);
 });
 
 test('a click on a handle leaves the rows usable', async context => {

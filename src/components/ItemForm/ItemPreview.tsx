@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md },
   compactCard: { flexDirection: 'row' },
   largeCard: { paddingVertical: spacing.lg },
-  compactLabel: { flex: 1 },
+  compactLabel: { flex: 1, minWidth: 0 },
   largeLabel: { alignSelf: 'stretch' },
 });

@@ -3,14 +3,12 @@ import {
   type ReactElement,
   type ReactNode,
   useCallback,
-  useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
 import { CARD_GAP, spacing } from '../../theme';
 import { moveElement } from '../../utils/moveElement';
 import {
@@ -18,6 +16,7 @@ import {
   type RowContent,
   SortableRow,
 } from '../SortableRow';
+import { useDragCorrections } from './useDragCorrections';
 
 interface SortableListProps<Item> {
   items: Item[];
@@ -34,6 +33,8 @@ interface SortableListProps<Item> {
 
 /** Only a touch in the column of handles can drag; any other one scrolls. */
 const DRAG_AREA = { left: 0, width: spacing.md + DRAG_HANDLE_WIDTH };
+/** The scroll view's gesture handler would win a quick drag and leave the row lifted. The view scrolls without it. */
+const SCROLL_HANDLER_PROPS = { enabled: false };
 const DRAG_ACTIVATION_DISTANCE = 5;
 /** Critically damped and short: the list reports a drop only once the spring rests. */
 const DRAG_SPRING = {
@@ -53,7 +54,7 @@ export function SortableList<Item extends { id: string }>({
   bottomInset = spacing.md,
   ref,
 }: SortableListProps<Item>): ReactNode {
-  const dragTranslation = useRef<SharedValue<number>>(null);
+  const dragCorrections = useDragCorrections(onReorder);
 
   const renderRow = useCallback(
     ({ item, drag, isActive }: RenderItemParams<Item>): ReactNode => {
@@ -84,15 +85,11 @@ export function SortableList<Item extends { id: string }>({
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      {...SCROLL_HANDLER_PROPS}
       dragHitSlop={DRAG_AREA}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={DRAG_SPRING}
-      onAnimValInit={({ touchTranslate }) => {
-        dragTranslation.current = touchTranslate;
-      }}
-      // The list keeps the translation of a pan that moved no row, and would apply it to the next drag.
-      onDragBegin={() => dragTranslation.current?.set(0)}
-      onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
+      {...dragCorrections}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       containerStyle={styles.container}
