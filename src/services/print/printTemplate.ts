@@ -20,7 +20,7 @@ import {
 type ImageUris = ReadonlyMap<string, string>;
 
 /** A page box as tall as the paper would spill onto a blank page by rounding. */
-const PAGE_HEIGHT_TOLERANCE = 8;
+const PAGE_HEIGHT_TOLERANCE = 6;
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, match => `&#${match.charCodeAt(0)};`);
