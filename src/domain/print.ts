@@ -99,7 +99,10 @@ function splitIntoRows(
   }));
 }
 
-/** Returns the rows of each page. Pages break between rows, so no card is split. */
+/**
+ * Returns the rows of each page. Pages break between rows, so no card is split,
+ * and a section that fits on one page stays together.
+ */
 export function paginateSections(
   sections: readonly PrintSection[],
   { layout, paperSize }: PrintOptions,
@@ -109,17 +112,25 @@ export function paginateSections(
   const availableHeight =
     PAPER_DIMENSIONS[paperSize].height - 2 * margin - titleHeight;
 
-  const rows = sections.flatMap(section => splitIntoRows(section, columnCount));
+  const getHeight = (rows: readonly PrintRow[]): number =>
+    rows.length * (height + rowGap) -
+    rowGap +
+    rows.filter(row => row.heading !== null).length * headingHeight;
+  const blocks = sections
+    .map(section => splitIntoRows(section, columnCount))
+    .filter(rows => rows.length > 0)
+    .flatMap(rows =>
+      getHeight(rows) <= availableHeight ? [rows] : rows.map(row => [row]),
+    );
+
   const pages: PrintRow[][] = [];
-  let remainingHeight = 0;
-  for (const row of rows) {
-    const rowHeight = height + (row.heading === null ? 0 : headingHeight);
-    if (rowHeight > remainingHeight) {
-      pages.push([]);
-      remainingHeight = availableHeight;
+  for (const block of blocks) {
+    const page = pages.at(-1);
+    if (page && getHeight([...page, ...block]) <= availableHeight) {
+      page.push(...block);
+    } else {
+      pages.push(block);
     }
-    pages.at(-1)?.push(row);
-    remainingHeight -= rowHeight + rowGap;
   }
   return pages;
 }

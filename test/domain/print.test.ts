@@ -45,3 +45,17 @@ test.each([
 ])('%j is right to left: %s', (labels, isRightToLeft) => {
   expect(isMostlyRightToLeft(labels)).toBe(isRightToLeft);
 });
+
+test('a section that fits on one page is not split across two', () => {
+  const sections = [6, 5].map(cardCount => ({
+    heading: 'Heading',
+    cards: Array(cardCount).fill(0),
+  }));
+
+  const pages = paginateSections(sections, {
+    layout: 'strip',
+    paperSize: 'letter',
+  });
+
+  expect(pages.map(rows => rows.length)).toEqual([6, 5]);
+});
