@@ -2,12 +2,19 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is preferred, because it draws no window around each page. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
-  const candidatePaths = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap(name =>
+    directories.map(directory => join(directory, name)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidatePaths.find(path => existsSync(path));
   if (executablePath === undefined) {

@@ -3,6 +3,12 @@ import { format } from 'node:util';
 /** The fakes emit events outside React's `act`, as native modules do. */
 const ACT_WARNING_PATTERN = /not wrapped in act|not configured to support act/;
 
+/** react-native-draggable-flatlist causes both on each import. */
+const LIBRARY_WARNING_PATTERN =
+  /Dependencies should only be used on the web|outdated JSX transform/;
+
+const printWarning = console.warn;
+
 let allowedPatterns: RegExp[] = [];
 let messages: string[] = [];
 
@@ -14,6 +20,11 @@ export function allowConsoleErrors(pattern: RegExp): void {
 export function captureConsoleErrors(): void {
   allowedPatterns = [ACT_WARNING_PATTERN];
   messages = [];
+  console.warn = (...values: unknown[]) => {
+    if (!LIBRARY_WARNING_PATTERN.test(format(...values))) {
+      printWarning(...values);
+    }
+  };
   console.error = (...values: unknown[]) => {
     messages.push(format(...values));
   };

@@ -1,7 +1,7 @@
 import type { Repositories } from '../../src/database/repositories';
 
 /** Stores a small photo, with `addReference` in the same transaction, and returns its id. */
-export function storePhoto(
+export async function storePhoto(
   { services, phone },
   addReference: (
     repositories: Repositories,
@@ -9,7 +9,7 @@ export function storePhoto(
   ) => Promise<unknown>,
 ): Promise<string> {
   const path = '/cache/photo.jpg';
-  phone.fileStorage.writeBytes(path, Uint8Array.of(1, 2, 3));
+  await phone.fileStorage.writeBytes(path, Uint8Array.of(1, 2, 3));
   return services.media.storeFiles(
     [{ path, mime: 'image/jpeg', kind: 'image', durationMs: null }],
     async (repositories, [imageId]) => {

@@ -1,0 +1,113 @@
+import type { Page } from 'playwright-core';
+import {
+  controlPhone,
+  loadSampleBoards,
+  seedPreview,
+} from '../../support/previewPage';
+import type { Scene } from '../../support/scenes';
+
+async function seedFamily(page: Page): Promise<void> {
+  await seedPreview(
+    page,
+    async ({
+      services,
+      profileId,
+      createSampleBoards,
+      createSampleChild,
+      getReadyMadeBoards,
+    }) => {
+      await createSampleBoards();
+      for (const template of getReadyMadeBoards().slice(1, 9)) {
+        await services.boards.createBoard(profileId, template);
+      }
+      await createSampleChild();
+    },
+  );
+}
+
+async function pressButtons(
+  page: Page,
+  ...names: (string | RegExp)[]
+): Promise<void> {
+  for (const name of names) {
+    await page.getByRole('button', { name, exact: true }).last().click();
+  }
+}
+
+/** A scene that starts on the Home of a family with two children. */
+function createFamilyScene(
+  name: string,
+  ...buttonNames: (string | RegExp)[]
+): Scene {
+  return {
+    name,
+    async prepare(page) {
+      await seedFamily(page);
+      await pressButtons(page, ...buttonNames);
+    },
+  };
+}
+
+const BOARD_MENU = 'Options for Morning routine';
+const CHILD_SWITCHER = /^Switch child/;
+
+export const scenes: Scene[] = [
+  { name: 'home-empty', prepare: async () => undefined },
+  {
+    name: 'home-boards',
+    async prepare(page) {
+      await loadSampleBoards(page);
+    },
+  },
+  createFamilyScene('home-two-children'),
+  createFamilyScene('home-locked', 'Lock'),
+  createFamilyScene('home-board-menu', BOARD_MENU),
+  createFamilyScene('home-delete-board', BOARD_MENU, 'Delete'),
+  createFamilyScene('home-copy-board', BOARD_MENU, 'Copy to other children'),
+  createFamilyScene('home-reorder', BOARD_MENU, 'Reorder boards'),
+  createFamilyScene('children-switcher', CHILD_SWITCHER),
+  createFamilyScene('children-list', CHILD_SWITCHER, 'Manage children'),
+  createFamilyScene(
+    'children-editor',
+    CHILD_SWITCHER,
+    'Manage children',
+    'Sam',
+  ),
+  createFamilyScene(
+    'children-delete',
+    CHILD_SWITCHER,
+    'Manage children',
+    'Sam',
+    'Delete this child',
+  ),
+  {
+    name: 'home-longest-names',
+    async prepare(page) {
+      await seedPreview(
+        page,
+        async ({ services, profileId, getReadyMadeBoards }) => {
+          const names = [
+            'Getting ready for swimming on Wednesdays',
+            'W'.repeat(40),
+            'Bed',
+          ];
+          for (const [index, name] of names.entries()) {
+            const { options, items } = getReadyMadeBoards()[index]!;
+            await services.boards.createBoard(profileId, {
+              options: { ...options, name },
+              items,
+            });
+          }
+        },
+      );
+    },
+  },
+  {
+    name: 'home-storage-full',
+    async prepare(page) {
+      await loadSampleBoards(page);
+      await controlPhone(page, phone => phone.setStorageFull(true));
+      await pressButtons(page, BOARD_MENU, 'Duplicate');
+    },
+  },
+];

@@ -1,0 +1,48 @@
+import type { Page } from 'playwright-core';
+import { controlPhone } from '../../support/previewPage';
+import type { Scene } from '../../support/scenes';
+
+function createLibraryScene(
+  name: string,
+  prepare: (page: Page) => Promise<unknown>,
+): Scene {
+  return {
+    name,
+    async prepare(page) {
+      await page.getByRole('tab', { name: 'Library' }).click();
+      await prepare(page);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  createLibraryScene('library-all', page =>
+    page.getByRole('button', { name: 'Wake up' }).waitFor(),
+  ),
+  createLibraryScene('library-search', page =>
+    page.getByLabel('Search pictures').fill('toilet'),
+  ),
+  createLibraryScene('library-no-results', page =>
+    page.getByLabel('Search pictures').fill('Zither lesson'),
+  ),
+  createLibraryScene('library-no-own-items', page =>
+    page.getByRole('radio', { name: 'My items' }).click(),
+  ),
+  createLibraryScene('library-item', page =>
+    page.getByRole('button', { name: 'Wake up' }).click(),
+  ),
+  createLibraryScene('capture-stock-picker', async page => {
+    await page.getByRole('button', { name: 'New item' }).click();
+    await page.getByRole('button', { name: 'Stock' }).click();
+  }),
+  createLibraryScene('capture-recording', async page => {
+    await page.getByRole('button', { name: 'New item' }).click();
+    await page.getByRole('radio', { name: 'My voice' }).click();
+    await page.getByRole('meter').waitFor();
+  }),
+  createLibraryScene('capture-permission-denied', async page => {
+    await controlPhone(page, phone => phone.permissions.deny('camera'));
+    await page.getByRole('button', { name: 'New item' }).click();
+    await page.getByRole('button', { name: 'Camera' }).click();
+  }),
+];
