@@ -3,6 +3,7 @@ import { allowConsoleErrors } from '../support/consoleErrors';
 import {
   enterPasscode,
   getLockState,
+  pressAndroidBack,
   queryKeypad,
   renderLockedApp,
   renderUnlockedApp,
@@ -193,6 +194,18 @@ describe('an adult action in a player', () => {
     await pressButton('Cancel');
     await pressButton('Reset');
     expect(queryKeypad()).toBeOnTheScreen();
+  });
+
+  test('changes nothing when the keypad is left', async () => {
+    const app = await renderLockedApp();
+    await pressButton('Morning routine');
+    await pressButton('Change of plan');
+    const { writeCount } = app.phone.database;
+    await pressButton('Mark “Not today”: Breakfast');
+    expect(queryKeypad()).toBeOnTheScreen();
+    await pressAndroidBack(app);
+    expect(queryKeypad()).toBeNull();
+    expect(app.phone.database.writeCount).toBe(writeCount);
   });
 
   test('loses its confirmation in the background', async () => {

@@ -7,6 +7,7 @@ import { AppBar } from '../AppBar';
 import { AppText } from '../AppText';
 import { Illustration } from '../Illustration';
 import { Screen } from '../Screen';
+import { CodeError } from './CodeError';
 import { CodeField } from './CodeField';
 import { DigitKeys } from './DigitKeys';
 
@@ -80,17 +81,7 @@ export function KeypadPage({
             onChange={changeCode}
           />
           <View style={styles.error}>
-            {error && code === '' ? (
-              <AppText
-                role="alert"
-                aria-live="polite"
-                variant="captionStrong"
-                color="danger"
-                align="center"
-              >
-                {error}
-              </AppText>
-            ) : null}
+            {error && code === '' ? <CodeError message={error} /> : null}
           </View>
           {isShort && footer}
         </View>
