@@ -29,9 +29,11 @@ export function useOpenedArchive(
     opening.then(newResult => isCurrent && setResult(newResult));
     return () => {
       isCurrent = false;
-      opening.then(
-        oldResult => oldResult.status === 'opened' && oldResult.archive.close(),
-      );
+      opening.then(async oldResult => {
+        if (oldResult.status === 'opened') {
+          await oldResult.archive.close();
+        }
+      });
     };
   }, [archives, file, setProgress]);
 
