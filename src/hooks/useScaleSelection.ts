@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import {
   type FeelingCard,
   findMissingField,
@@ -39,7 +38,6 @@ export function useScaleSelection(
   const { mutate, isPending, isError } = useSaveEntry(board);
   const [store] = useState(createSelectionStore);
   const [isFinished, setIsFinished] = useState(false);
-  const canSave = useStore(store, isSavable) && !isFinished;
 
   function saveSelection(callbacks?: {
     onSuccess(): void;
@@ -74,8 +72,12 @@ export function useScaleSelection(
 
   useOnBackground(() => saveSelection());
 
-  usePreventRemove(canSave, ({ data: { action } }) => {
+  usePreventRemove(!isFinished, ({ data: { action } }) => {
     const leaveScreen = (): void => navigation.dispatch(action);
+    if (!isSavable(store.getState())) {
+      leaveScreen();
+      return;
+    }
     // A first failure keeps the choices. A second must not trap the child here.
     saveSelection({
       onSuccess: leaveScreen,

@@ -28,7 +28,9 @@ const MIN_CARD_WIDTH = 92;
 const MIN_PICTURE_SIZE = 36;
 const MAX_PICTURE_SIZE = 150;
 const PICTURE_WIDTH_RATIO = 0.6;
-const MAX_METER_WIDTH = 720;
+const MAX_STEP_METER_WIDTH = 720;
+/** The height of the scale's meter, relative to a card's picture. */
+const SCALE_METER_RATIO = 2.5;
 const MIN_METER_HEIGHT = 80;
 const MAX_METER_HEIGHT = 520;
 
@@ -62,7 +64,7 @@ function getPictureSize(availableHeight: number, cardWidth: number): number {
 
 function getMeterLayout(width: number, height: number): MeterLayout {
   return {
-    width: Math.min(width, MAX_METER_WIDTH),
+    width,
     height: clamp(height, MIN_METER_HEIGHT, MAX_METER_HEIGHT),
   };
 }
@@ -86,9 +88,13 @@ export function getStepCardLayout(
   cardCount: number,
 ): CardLayout {
   const { width, height } = getStepArea(layout);
-  const columnCount = getColumnCount(width, layout);
+  const maxColumnCount = getColumnCount(width, layout);
+  const rowCount = Math.ceil(cardCount / maxColumnCount);
+  // Evens the rows out: ten cards are five and five, not six and four.
+  const columnCount =
+    rowCount > 1 ? Math.ceil(cardCount / rowCount) : maxColumnCount;
   const gap = layout.isWide ? CARD_GAP : spacing.sm;
-  const rowHeight = height / Math.ceil(cardCount / columnCount) - gap;
+  const rowHeight = height / rowCount - gap;
   // Many cards scroll rather than shrink to the minimum.
   const pictureHeight = Math.max(
     rowHeight - HEIGHTS.cardWithoutPicture,
@@ -106,7 +112,10 @@ export function getStepCardLayout(
 
 export function getStepMeterLayout(layout: Layout): MeterLayout {
   const { width, height } = getStepArea(layout);
-  return getMeterLayout(width, Math.min(height - 2 * HEIGHTS.labelLine, width));
+  return getMeterLayout(
+    Math.min(width, MAX_STEP_METER_WIDTH),
+    Math.min(height - 2 * HEIGHTS.labelLine, width),
+  );
 }
 
 /** Shares the window's height between the three rows, so that a stock board needs no scrolling. */
@@ -128,8 +137,8 @@ export function getScaleLayout(
     cardRowCount * (HEIGHTS.cardWithoutPicture + gap) +
     // The meter's labels, and a second line for the helpers' longer labels.
     (1 + helperRowCount) * HEIGHTS.labelLine;
-  // The meter is as tall as two pictures.
-  const pictureHeight = (height - fixedHeight) / (cardRowCount + 2);
+  const pictureHeight =
+    (height - fixedHeight) / (cardRowCount + SCALE_METER_RATIO);
   const pictureSize = getPictureSize(
     pictureHeight,
     width / columnCount - spacing.lg,
@@ -138,7 +147,10 @@ export function getScaleLayout(
   const meterHeight = height - fixedHeight - cardRowCount * pictureSize;
   return {
     feeling: cardLayout,
-    size: getMeterLayout(width, Math.min(meterHeight, 3 * pictureSize)),
+    size: getMeterLayout(
+      width,
+      Math.min(meterHeight, (SCALE_METER_RATIO + 1) * pictureSize),
+    ),
     helper: cardLayout,
   };
 }

@@ -19,9 +19,10 @@ interface ColumnChartProps {
   color: 'chart' | 'chartAlternate';
 }
 
-const BAR_HEIGHT = 64;
+const BAR_HEIGHT = 52;
 const EMPTY_BAR_HEIGHT = 3;
-const COUNT_HEIGHT = 24;
+const COUNT_HEIGHT = 22;
+const AXIS_TEXT_WIDTH = 76;
 /** With more columns, only every seventh is labelled and only the highest shows its count. */
 const MAX_LABELLED_COLUMN_COUNT = 7;
 /** Larger text does not fit under columns, so the chart becomes rows. */
@@ -130,5 +131,5 @@ const useStyles = createThemedStyles(() => ({
     width: '68%',
   },
   // Wider than a narrow column, so that the text overflows instead of wrapping.
-  text: { width: 76 },
+  text: { maxWidth: AXIS_TEXT_WIDTH, width: AXIS_TEXT_WIDTH },
 }));

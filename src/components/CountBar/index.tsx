@@ -53,8 +53,6 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
     gap: 10,
   },
   fill: { flex: 1, gap: spacing.xs },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -86,7 +86,7 @@ export function FeelingSummary({
               ? 'feelings.stopActivity'
               : `feelings.startActivity.${activity}`,
           )}
-          icon={isActivityRunning ? Square : Play}
+          icon={isActivityRunning ? CircleStop : Play}
           onPress={() =>
             guardTap(() => setIsActivityRunning(!isActivityRunning))
           }

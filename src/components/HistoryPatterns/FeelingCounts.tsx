@@ -7,6 +7,7 @@ import {
   getCardKey,
   type HistoryStatistics,
 } from '../../domain/feelingStatistics';
+import { useLayout } from '../../hooks/useLayout';
 import { radii, spacing, touchTargets, useTheme } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
@@ -21,7 +22,7 @@ interface FeelingCountsProps {
   onOpenFeeling(feeling: FeelingTotals): void;
 }
 
-const COLLAPSED_ROW_COUNT = 3;
+const COLLAPSED_ROW_COUNTS = { narrow: 3, wide: 6 };
 
 /** How often each feeling was logged, and its average size. */
 export function FeelingCounts({
@@ -33,11 +34,13 @@ export function FeelingCounts({
   const [isExpanded, setIsExpanded] = useState(false);
   const { entryCount, averageSize, sizeLevels, hasMixedScales, feelings } =
     statistics;
+  const collapsedRowCount =
+    COLLAPSED_ROW_COUNTS[useLayout().isWide ? 'wide' : 'narrow'];
   // The toggle takes the space of a row, so it never hides just one.
-  const isCollapsible = feelings.length > COLLAPSED_ROW_COUNT + 1;
+  const isCollapsible = feelings.length > collapsedRowCount + 1;
   const visibleFeelings =
     isCollapsible && !isExpanded
-      ? feelings.slice(0, COLLAPSED_ROW_COUNT)
+      ? feelings.slice(0, collapsedRowCount)
       : feelings;
   const maxCount = Math.max(...feelings.map(feeling => feeling.entryCount));
 
@@ -59,13 +62,15 @@ export function FeelingCounts({
         onPress={() => onOpenFeeling(feeling)}
         style={styles.row}
       >
-        <CountBar
-          label={name}
-          detail={sizeText}
-          leading={<Picture imageId={feeling.imageId} size={34} />}
-          count={feeling.entryCount}
-          maxCount={maxCount}
-        />
+        <View style={styles.fill}>
+          <CountBar
+            label={name}
+            detail={sizeText}
+            leading={<Picture imageId={feeling.imageId} size={34} />}
+            count={feeling.entryCount}
+            maxCount={maxCount}
+          />
+        </View>
         <ChevronRight color={colors.textSecondary} size={18} />
       </Touchable>
     );
@@ -128,5 +133,6 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.adult,
     paddingVertical: spacing.xs,
   },
+  fill: { flex: 1 },
   footnote: { paddingVertical: spacing.xs },
 });

@@ -60,14 +60,13 @@ export const HistoryPatterns = memo(function HistoryPatterns({
         statistics={statistics}
         onOpenFeeling={feeling => setOpenFeelingKey(getCardKey(feeling))}
       />
-      <Card>
+      <Card style={styles.charts}>
         <ColumnChart
           title={t('history.timeOfDay')}
           columns={timeColumns}
           color="chartAlternate"
         />
-      </Card>
-      <Card>
+
         <ColumnChart
           title={t('history.perDay')}
           columns={dayColumns}
@@ -86,6 +85,7 @@ export const HistoryPatterns = memo(function HistoryPatterns({
 });
 
 const styles = StyleSheet.create({
+  charts: { gap: spacing.md },
   cards: { gap: CARD_GAP },
   empty: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
 });

@@ -138,6 +138,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: spacing.xs,
     paddingTop: spacing.sm,
   },
-  selected: { boxShadow: `0px 0px 0px 3px ${colors.contrast}` },
+  // The bars are light in both themes, so the ring has a dark inner edge.
+  selected: {
+    boxShadow: `inset 0px 0px 0px 2px ${colors.onTile}, 0px 0px 0px 2px ${colors.contrast}`,
+  },
   dot: { backgroundColor: colors.tileBadge, borderRadius: radii.round },
 }));
