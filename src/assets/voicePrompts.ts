@@ -2,7 +2,6 @@
 export const VOICE_PROMPTS = {
   prompt_all_done: 'All done!',
   prompt_times_up: "Time's up",
-  prompt_waiting_finished: 'Waiting is finished',
   prompt_time_to_wait: 'Time to wait',
   prompt_while_i_wait: 'While I wait, I can',
   prompt_how_do_you_feel: 'How do you feel?',
