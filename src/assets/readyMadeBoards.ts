@@ -1,4 +1,5 @@
 import type { BoardTemplate } from '../domain/boardTemplate';
+import { DEFAULT_WAIT_SECONDS } from '../domain/duration';
 import { getStockAudioId } from '../domain/stockIds';
 import type {
   BoardOptions,
@@ -15,7 +16,6 @@ import {
 } from './stock/starterDefinitions';
 import { getStockContent } from './stock/stockContent';
 
-const DEFAULT_WAIT_SECONDS = 300;
 const DEFAULT_SIZE_LEVELS = 5;
 
 const SIZE_NAMES = {

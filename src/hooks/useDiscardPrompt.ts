@@ -1,8 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../store/confirmationStore';
+import { confirmDiscard } from '../utils/confirmDiscard';
 
 /**
  * Asks before the screen closes while `hasChanges` is true. After a save, call
@@ -12,7 +10,6 @@ export function useDiscardPrompt(
   hasChanges: boolean,
   onDiscard?: () => void,
 ): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
 
@@ -21,17 +18,9 @@ export function useDiscardPrompt(
       navigation.dispatch(action);
       return;
     }
-    requestConfirmation({
-      icon: TriangleAlert,
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-      onConfirm() {
-        onDiscard?.();
-        navigation.dispatch(action);
-      },
+    confirmDiscard(() => {
+      onDiscard?.();
+      navigation.dispatch(action);
     });
   });
 

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findUnusedAvatarId } from '../domain/avatars';
 import { MAX_PROFILE_NAME_LENGTH } from '../domain/limits';
 import type {
   ProfileContents,
@@ -34,9 +35,8 @@ interface ProfileForm {
   requestDeletion(): void;
 }
 
-const NEW_PROFILE: ProfileOptions = {
+const NEW_PROFILE: Omit<ProfileOptions, 'imageId'> = {
   name: '',
-  imageId: null,
   isVoiceEnabled: true,
   isMotionReduced: false,
   isCountdownVisible: true,
@@ -63,7 +63,10 @@ export function useProfileForm(profileId: string | null): ProfileForm {
   );
 
   const storedProfile = profiles.find(profile => profile.id === profileId);
-  const values = { ...(storedProfile ?? NEW_PROFILE), ...changes };
+  const [initialValues] = useState(
+    storedProfile ?? { ...NEW_PROFILE, imageId: findUnusedAvatarId(profiles) },
+  );
+  const values = { ...initialValues, ...changes };
   const name = values.name.trim();
   // The default child may stay unnamed, so that comfort settings need no typing.
   const isNameOptional = storedProfile?.name === '';
@@ -85,7 +88,7 @@ export function useProfileForm(profileId: string | null): ProfileForm {
     requestConfirmation({
       icon: Trash,
       title: t('profiles.deleteTitle', {
-        name: getProfileName(storedProfile ?? values),
+        name: getProfileName(initialValues),
       }),
       message: t('profiles.deleteMessage', {
         boards: t('profiles.boardCount', { count: boardCount }),

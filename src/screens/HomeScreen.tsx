@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AppBar } from '../components/AppBar';
-import { BirdLogo } from '../components/BirdLogo';
 import { BoardGrid } from '../components/BoardGrid';
 import { BoardMenu } from '../components/BoardMenu';
 import { EmptyHome } from '../components/EmptyHome';
+import { HomeAppBar } from '../components/HomeAppBar';
 import { LoadError } from '../components/LoadError';
-import { LockButton } from '../components/LockButton';
 import { PendingResetNotice } from '../components/PendingResetNotice';
-import { ProfileSwitcher } from '../components/ProfileSwitcher';
 import { Screen } from '../components/Screen';
 import type { BoardSummary } from '../domain/types';
 import { usePagedBoards } from '../hooks/queries/boardQueries';
@@ -20,7 +16,6 @@ import { usePickImportFile } from '../hooks/usePickImportFile';
 import { useUnlockedState } from '../hooks/useUnlockedState';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLocked = useIsLocked();
   const unlockThen = useUnlockThen();
@@ -73,22 +68,8 @@ export function HomeScreen(): ReactNode {
     );
   }
 
-  const actions = (
-    <>
-      <ProfileSwitcher />
-      <LockButton />
-    </>
-  );
   return (
-    <Screen
-      header={
-        <AppBar
-          title={t('common.appName')}
-          leading={<BirdLogo size={38} />}
-          actions={actions}
-        />
-      }
-    >
+    <Screen header={<HomeAppBar />}>
       <PendingResetNotice />
       {renderContent()}
       <BoardMenu

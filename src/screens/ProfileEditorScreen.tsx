@@ -2,16 +2,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppBar } from '../components/AppBar';
 import { Avatar } from '../components/Avatar';
 import { AvatarPicker } from '../components/AvatarPicker';
-import { Button } from '../components/Button';
 import { Columns } from '../components/Columns';
 import { ComfortOptions } from '../components/ComfortOptions';
+import { EditorFrame } from '../components/EditorFrame';
 import { ListCard } from '../components/ListCard';
 import { ListRow } from '../components/ListRow';
 import { PictureField } from '../components/PictureField';
-import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';
 import { MAX_PROFILE_NAME_LENGTH } from '../domain/limits';
@@ -75,24 +73,15 @@ export function ProfileEditorScreen({
   );
 
   return (
-    <Screen
+    <EditorFrame
       isScrollable
-      header={
-        <AppBar
-          title={t(profileId === null ? 'profiles.add' : 'profiles.edit')}
-          onBack={navigation.goBack}
-        />
-      }
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={form.isSaving}
-          onPress={form.saveProfile}
-        />
-      }
+      title={t(profileId === null ? 'profiles.add' : 'profiles.edit')}
+      isSaving={form.isSaving}
+      onBack={navigation.goBack}
+      onSave={form.saveProfile}
     >
       <Columns first={identity} second={options} />
-    </Screen>
+    </EditorFrame>
   );
 }
 

@@ -35,11 +35,25 @@ export function SchedulePlayerScreen({
   );
 
   // When the routine moves on, say what comes next; opening the board is silent.
-  const speakProgress = useEffectEvent(() =>
-    currentStep
-      ? speak(currentStep.audioId)
-      : speak(getStockAudioId('prompt_all_done'), reward?.audioId ?? null),
-  );
+  const speakProgress = useEffectEvent(() => {
+    const thenAudioId = (nextSteps[0] ?? reward)?.audioId;
+    if (!currentStep) {
+      speak(getStockAudioId('prompt_all_done'), reward?.audioId ?? null);
+    } else if (
+      board.visibleStepCount === 2 &&
+      currentStep.audioId &&
+      thenAudioId
+    ) {
+      speak(
+        getStockAudioId('prompt_first'),
+        currentStep.audioId,
+        getStockAudioId('prompt_then'),
+        thenAudioId,
+      );
+    } else {
+      speak(currentStep.audioId);
+    }
+  });
   const spokenStepId = useRef(currentStep?.id);
   useEffect(() => {
     if (spokenStepId.current !== currentStep?.id) {

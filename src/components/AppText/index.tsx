@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   type ColorName,
   MAX_FONT_SCALE,
@@ -25,6 +25,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color], textAlign: align },
         style,
@@ -33,3 +34,8 @@ export function AppText({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a long unbroken word wrap instead of widening its parent.
+  text: { maxWidth: '100%', minWidth: 0 },
+});

@@ -1,32 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getStockImageId } from '../../domain/stockIds';
+import { DEFAULT_AVATAR_ID } from '../../domain/avatars';
 import { radii } from '../../theme';
 import { Picture } from '../Picture';
-
-export const AVATAR_NAMES = [
-  'fox',
-  'bear',
-  'cat',
-  'dog',
-  'frog',
-  'lion',
-  'panda',
-  'rabbit',
-  'tiger',
-  'koala',
-  'owl',
-  'unicorn',
-] as const;
-
-export type AvatarName = (typeof AVATAR_NAMES)[number];
-
-export function getAvatarImageId(name: AvatarName): string {
-  return getStockImageId(`avatar_${name}`);
-}
-
-/** Stands for a child who has no picture yet. */
-export const DEFAULT_AVATAR_ID = getAvatarImageId('fox');
 
 /** A child's picture in a circle. */
 export function Avatar({

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../theme';
 import {
-  Avatar,
   AVATAR_NAMES,
   DEFAULT_AVATAR_ID,
   getAvatarImageId,
-} from '../Avatar';
+} from '../../domain/avatars';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Avatar } from '../Avatar';
 import { Touchable } from '../Touchable';
 
 interface AvatarPickerProps {

@@ -10,7 +10,8 @@ interface EditorFrameProps {
   isSaving: boolean;
   onBack(): void;
   onSave(): void;
-  /** Scrolls by itself. */
+  /** Without it, `children` scroll by themselves. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -20,7 +21,7 @@ export function EditorFrame({
   isSaving,
   onBack,
   onSave,
-  children,
+  ...screenProps
 }: EditorFrameProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useLayout();
@@ -38,8 +39,7 @@ export function EditorFrame({
         <AppBar title={title} onBack={onBack} actions={isShort && saveButton} />
       }
       footer={!isShort && saveButton}
-    >
-      {children}
-    </Screen>
+      {...screenProps}
+    />
   );
 }

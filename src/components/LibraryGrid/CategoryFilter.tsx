@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { LibraryFilter } from '../../domain/libraryRows';
 import { ITEM_CATEGORIES } from '../../domain/types';
+import { useLayout } from '../../hooks/useLayout';
 import { i18n } from '../../i18n';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
@@ -25,6 +26,9 @@ export const CategoryFilter = memo(function CategoryFilterContent({
   onChange,
 }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
+  const { isWide, isShort } = useLayout();
+  // A mouse cannot scroll sideways, so the chips wrap where there is room.
+  const isWrapped = isWide && !isShort;
   const scrollView = useRef<ScrollView>(null);
   const initialFilter = useRef(filter);
   const filters: LibraryFilter[] = [
@@ -40,14 +44,14 @@ export const CategoryFilter = memo(function CategoryFilterContent({
   return (
     <ScrollView
       ref={scrollView}
-      horizontal
+      horizontal={!isWrapped}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       <View
         role="radiogroup"
         aria-label={t('library.category')}
-        style={styles.chips}
+        style={[styles.chips, isWrapped && styles.wrapped]}
       >
         {filters.map(option => (
           <View
@@ -72,5 +76,6 @@ export const CategoryFilter = memo(function CategoryFilterContent({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  wrapped: { flexWrap: 'wrap' },
   chips: { flexDirection: 'row', gap: spacing.sm },
 });

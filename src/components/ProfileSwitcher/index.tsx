@@ -7,7 +7,6 @@ import {
   useProfiles,
 } from '../../hooks/queries/profileQueries';
 import { useUpdateSettings } from '../../hooks/queries/settingsQueries';
-import { useLayout } from '../../hooks/useLayout';
 import { useUnlockThen } from '../../hooks/useLock';
 import { useUnlockedState } from '../../hooks/useUnlockedState';
 import { getProfileName } from '../../utils/getProfileName';
@@ -15,23 +14,15 @@ import { ActionSheet } from '../ActionSheet';
 import { Avatar } from '../Avatar';
 import { SelectButton } from '../SelectButton';
 
-/** What Home's header needs for the bird, the title and the lock. */
-const RESERVED_HEADER_WIDTH = 210;
-
-/** Shows nothing while there is only one child. */
-export function ProfileSwitcher(): ReactNode {
+export function ProfileSwitcher({ maxWidth }: { maxWidth: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { contentWidth } = useLayout();
   const profiles = useProfiles();
   const currentProfile = useCurrentProfile();
   const { mutate: updateSettings } = useUpdateSettings();
   const unlockThen = useUnlockThen();
   const [isOpen, setIsOpen] = useUnlockedState<true>();
 
-  if (profiles.length < 2) {
-    return null;
-  }
   const name = getProfileName(currentProfile);
   return (
     <>
@@ -40,7 +31,7 @@ export function ProfileSwitcher(): ReactNode {
         value={name}
         leading={<Avatar imageId={currentProfile.imageId} size={28} />}
         onPress={() => unlockThen(() => setIsOpen(true))}
-        style={{ maxWidth: contentWidth - RESERVED_HEADER_WIDTH }}
+        style={{ maxWidth }}
       />
       {isOpen && (
         <ActionSheet

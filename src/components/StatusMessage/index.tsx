@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   shortContent: { flexDirection: 'row', gap: spacing.xxl },
   texts: { flexShrink: 1, gap: spacing.sm, maxWidth: 320, width: '100%' },
   actions: { gap: CARD_GAP, marginTop: spacing.md },
-  shortActions: { gap: spacing.sm, marginTop: 0 },
+  shortActions: { gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { BoardItem } from '../../domain/types';
+import { useLayout } from '../../hooks/useLayout';
 import type { ScheduleActions } from '../../hooks/useScheduleActions';
 import { createThemedStyles, getCardStyle, radii } from '../../theme';
 import { Picture } from '../Picture';
@@ -27,13 +28,21 @@ export function CurrentStepCard({
   actions,
 }: CurrentStepCardProps): ReactNode {
   const styles = useStyles();
+  const { isShort } = useLayout();
   const hasTimer = step.durationSeconds !== null;
+  const timerControls = hasTimer && (
+    <View style={styles.timerControls}>
+      <StepTimerControls key={step.id} step={step} />
+    </View>
+  );
+  // A short window shows only the top of the card, and Start must be in sight.
   return (
     <SwipeToFinish
       step={step}
       onFinish={actions.finishStep}
       style={styles.card}
     >
+      {isShort && timerControls}
       <View style={styles.body}>
         <LargeCardFace
           isCurrent
@@ -55,11 +64,7 @@ export function CurrentStepCard({
           <FinishButton isCurrent step={step} onFinish={actions.finishStep} />
         </View>
       </View>
-      {hasTimer && (
-        <View style={styles.timerControls}>
-          <StepTimerControls key={step.id} step={step} />
-        </View>
-      )}
+      {!isShort && timerControls}
     </SwipeToFinish>
   );
 }
@@ -74,5 +79,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   body: { flexGrow: 1 },
   finishButton: { bottom: 10, position: 'absolute', right: 10 },
-  timerControls: { padding: 10, paddingTop: 0 },
+  timerControls: { padding: 10 },
 }));

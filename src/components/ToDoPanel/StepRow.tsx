@@ -14,12 +14,14 @@ import { SwipeToFinish } from './SwipeToFinish';
 
 interface StepRowProps {
   step: BoardItem;
+  pictureSize: number;
   actions: ScheduleActions;
 }
 
 /** A step that comes after the current one. */
 export const StepRow = memo(function StepRowContent({
   step,
+  pictureSize,
   actions,
 }: StepRowProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export const StepRow = memo(function StepRowContent({
       onPress={() => actions.speakItem(step)}
       style={styles.face}
     >
-      <StepPicture step={step} size={60} />
+      <StepPicture step={step} size={pictureSize} />
       <View style={styles.texts}>
         <AppText
           variant="heading"

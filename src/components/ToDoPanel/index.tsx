@@ -30,23 +30,21 @@ interface ToDoPanelProps {
   actions: ScheduleActions;
 }
 
-/** The share of the window's height that the large picture takes. */
-const PICTURE_HEIGHT_RATIOS = {
-  all: 0.21,
-  firstThen: 0.125,
-  firstThenWide: 0.22,
-  single: 0.34,
-};
+/** The large picture's largest share of the window's height and width, by steps shown. */
+const PICTURE_RATIOS = {
+  narrow: { all: [0.21, 0.7], 2: [0.125, 0.7], 1: [0.34, 0.7] },
+  wide: { all: [0.29, 0.4], 2: [0.3, 0.22], 1: [0.48, 0.46] },
+  short: { all: [0.3, 0.3], 2: [0.3, 0.2], 1: [0.3, 0.3] },
+} as const;
 
 function getPictureSize(
   { contentWidth, height, isWide, isShort }: Layout,
   visibleStepCount: VisibleStepCount,
 ): number {
-  const { all, firstThen, firstThenWide, single } = PICTURE_HEIGHT_RATIOS;
-  const ratios = { 1: single, 2: isWide ? firstThenWide : firstThen };
-  const ratio = visibleStepCount === null ? all : ratios[visibleStepCount];
-  const maxWidth = contentWidth * (isWide ? 0.42 : 0.7);
-  return Math.round(Math.min(height * (isShort ? 0.3 : ratio), maxWidth));
+  const tallRatios = isWide ? PICTURE_RATIOS.wide : PICTURE_RATIOS.narrow;
+  const ratios = isShort ? PICTURE_RATIOS.short : tallRatios;
+  const [heightRatio, widthRatio] = ratios[visibleStepCount ?? 'all'];
+  return Math.round(Math.min(height * heightRatio, contentWidth * widthRatio));
 }
 
 export function ToDoPanel({
@@ -128,7 +126,12 @@ export function ToDoPanel({
         )}
         {visibleStepCount === null &&
           nextSteps.map(step => (
-            <StepRow key={step.id} step={step} actions={actions} />
+            <StepRow
+              key={step.id}
+              step={step}
+              pictureSize={layout.isWide && !layout.isShort ? 80 : 60}
+              actions={actions}
+            />
           ))}
       </ScrollView>
     </>

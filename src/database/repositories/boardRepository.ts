@@ -25,7 +25,8 @@ const SUMMARY_QUERY = `
   SELECT id, type, name, waitSeconds,
     COALESCE(waitImageId, (
       SELECT imageId FROM board_items
-      WHERE boardId = boards.id AND role IN ('step', 'feeling') AND imageId IS NOT NULL
+      WHERE boardId = boards.id AND imageId IS NOT NULL
+        AND role = CASE boards.type WHEN 'schedule' THEN 'step' WHEN 'feelings' THEN 'feeling' END
       ORDER BY position LIMIT 1
     )) AS thumbnailId,
     (SELECT COUNT(*) FROM board_items
