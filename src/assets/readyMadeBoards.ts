@@ -1,6 +1,6 @@
 import type { BoardTemplate } from '../domain/boardTemplate';
 import { DEFAULT_WAIT_SECONDS } from '../domain/duration';
-import { getStockAudioId } from '../domain/stockIds';
+import { getStockAudioId, getStockImageId } from '../domain/stockIds';
 import type {
   BoardOptions,
   BoardType,
@@ -48,10 +48,11 @@ function createTemplate(
   name: string,
   definition: BoardDefinition,
 ): BoardTemplate {
-  const { type } = definition;
+  const { type, coverKey } = definition;
   const options: BoardOptions = {
     type,
     name,
+    coverImageId: coverKey ? getStockImageId(coverKey) : null,
     sizeLevels: DEFAULT_SIZE_LEVELS,
     waitSeconds:
       type === 'waiting'

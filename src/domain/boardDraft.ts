@@ -60,6 +60,7 @@ export function createBoardValues(
   const {
     type,
     name,
+    coverImageId,
     sizeLevels,
     waitSeconds,
     waitImageId,
@@ -74,6 +75,7 @@ export function createBoardValues(
     options: {
       type,
       name,
+      coverImageId,
       sizeLevels,
       waitSeconds,
       waitImageId,

@@ -1,6 +1,7 @@
 import type {
   BoardItem,
   BoardOptions,
+  BoardType,
   BoardWithItems,
   ItemOptions,
   ItemRole,
@@ -61,4 +62,24 @@ export function isBoardPlayable({ board, items }: BoardWithItems): boolean {
   return (
     board.type === 'waiting' || items.some(item => item.role === requiredRole)
   );
+}
+
+/** A scale has none, so that it does not look like a feelings board. */
+const THUMBNAIL_ROLES: Partial<Record<BoardType, ItemRole>> = {
+  schedule: 'step',
+  feelings: 'feeling',
+};
+
+/**
+ * The picture by which a child finds the board; null for the picture of its
+ * type. `items` must be in order. `SUMMARY_QUERY` holds the same rule in SQL.
+ */
+export function getThumbnailId({
+  options: { type, coverImageId, waitImageId },
+  items,
+}: BoardTemplate): string | null {
+  const firstItem = items.find(
+    ({ role, imageId }) => role === THUMBNAIL_ROLES[type] && imageId !== null,
+  );
+  return coverImageId ?? waitImageId ?? firstItem?.imageId ?? null;
 }

@@ -27,6 +27,7 @@ const boardValuesSchema = z.object({
   options: z.object({
     type: z.enum(BOARD_TYPES),
     name: z.string(),
+    coverImageId: mediaIdSchema,
     sizeLevels: z.union([z.literal(3), z.literal(5)]),
     waitSeconds: secondsSchema,
     waitImageId: mediaIdSchema,

@@ -1,15 +1,32 @@
 /** Every datetime in these types is in epoch milliseconds. */
 
-export const BOARD_TYPES = ['schedule', 'waiting', 'feelings', 'scale'] as const;
+export const BOARD_TYPES = [
+  'schedule',
+  'waiting',
+  'feelings',
+  'scale',
+] as const;
 export type BoardType = (typeof BOARD_TYPES)[number];
 
-export const ITEM_ROLES = ['step', 'choice', 'feeling', 'helper', 'size'] as const;
+export const ITEM_ROLES = [
+  'step',
+  'choice',
+  'feeling',
+  'helper',
+  'size',
+] as const;
 export type ItemRole = (typeof ITEM_ROLES)[number];
 
 export const RESET_POLICIES = ['manual', 'daily'] as const;
 export type ResetPolicy = (typeof RESET_POLICIES)[number];
 
-export const TIMER_SOUNDS = ['chime', 'marimba', 'harp', 'bell', 'vibrate'] as const;
+export const TIMER_SOUNDS = [
+  'chime',
+  'marimba',
+  'harp',
+  'bell',
+  'vibrate',
+] as const;
 export type TimerSound = (typeof TIMER_SOUNDS)[number];
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -50,6 +67,8 @@ export interface ChildProfile {
 export interface BoardOptions {
   type: BoardType;
   name: string;
+  /** Null derives the thumbnail from the content; see `getThumbnailId`. */
+  coverImageId: string | null;
   sizeLevels: SizeLevels;
   waitSeconds: number | null;
   waitImageId: string | null;
@@ -100,8 +119,10 @@ export interface BoardWithItems {
 }
 
 /** What Home shows of a board. */
-export interface BoardSummary
-  extends Pick<Board, 'id' | 'type' | 'name' | 'waitSeconds'> {
+export interface BoardSummary extends Pick<
+  Board,
+  'id' | 'type' | 'name' | 'waitSeconds'
+> {
   thumbnailId: string | null;
   stepCount: number;
   finishedStepCount: number;
@@ -177,8 +198,7 @@ export interface Settings {
 
 /** `asset` is the value of a `require()` call for a bundled file. */
 export type MediaSource =
-  | { kind: 'bundled'; asset: number }
-  | { kind: 'file'; path: string };
+  { kind: 'bundled'; asset: number } | { kind: 'file'; path: string };
 
 export interface TemporaryFile {
   path: string;

@@ -37,6 +37,7 @@ function listMediaIds({ values }: BoardDraft | ItemDraft): string[] {
   const mediaIds =
     'options' in values
       ? [
+          values.options.coverImageId,
           values.options.waitImageId,
           values.options.finishImageId,
           ...Object.values(values.items)

@@ -44,6 +44,7 @@ describe.each([...readyMadeBoards, ...starterBoards])(
 
     it('refers only to bundled pictures', () => {
       const imageIds = [
+        options.coverImageId,
         options.waitImageId,
         options.finishImageId,
         ...items.map(item => item.imageId),
@@ -152,4 +153,12 @@ describe('getDefaultSizeItems', () => {
       );
     },
   );
+});
+
+test('each ready-made board has a board picture of its own', () => {
+  const coverIds = readyMadeBoards.flatMap(
+    ({ options }) => options.coverImageId ?? [],
+  );
+
+  expect(new Set(coverIds).size).toBe(readyMadeBoards.length);
 });

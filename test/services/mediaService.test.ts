@@ -38,6 +38,8 @@ function buildEntry({ boardId, profileId }, images) {
 const REFERENCES = {
   'an item': ({ items }, imageId, { boardId }) =>
     items.updateByBoard(boardId, { imageId }),
+  'a board picture': ({ boards }, coverImageId, { boardId }) =>
+    boards.update(boardId, { coverImageId }),
   'a wait picture': ({ boards }, waitImageId, { boardId }) =>
     boards.update(boardId, { waitImageId }),
   'a finish picture': ({ boards }, finishImageId, { boardId }) =>

@@ -7,11 +7,13 @@ import {
 
 interface ReadyMadeDefinition extends BoardDefinition {
   key: keyof typeof strings.readyMade;
+  coverKey: string;
 }
 
 export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   {
     key: 'schoolMorning',
+    coverKey: 'good_morning',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -26,6 +28,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'bedtime',
+    coverKey: 'good_night',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -39,6 +42,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'toilet',
+    coverKey: 'toilet',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -53,6 +57,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'washingHands',
+    coverKey: 'wash_hands',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -67,6 +72,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'brushingTeeth',
+    coverKey: 'brush_teeth',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -80,12 +86,14 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'gettingDressed',
+    coverKey: 'get_dressed',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: ['pajamas_off', 'underwear', 'shirt', 'pants', 'socks', 'shoes_on'],
   },
   {
     key: 'bathTime',
+    coverKey: 'bath',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -101,6 +109,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'afterSchool',
+    coverKey: 'home',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -115,6 +124,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'homework',
+    coverKey: 'homework',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -129,6 +139,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'schoolDay',
+    coverKey: 'school',
     type: 'schedule',
     resetPolicy: 'daily',
     steps: [
@@ -146,6 +157,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'doctor',
+    coverKey: 'doctor',
     type: 'schedule',
     steps: [
       'doctor',
@@ -161,6 +173,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'dentist',
+    coverKey: 'dentist',
     type: 'schedule',
     steps: [
       'dentist',
@@ -176,6 +189,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'bloodTest',
+    coverKey: 'blood_test',
     type: 'schedule',
     steps: [
       'nurse',
@@ -192,6 +206,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'haircut',
+    coverKey: 'haircut',
     type: 'schedule',
     steps: [
       'hair_salon',
@@ -206,6 +221,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'shopping',
+    coverKey: 'shopping_cart',
     type: 'schedule',
     steps: [
       'grocery_store',
@@ -219,6 +235,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'waitingRoom',
+    coverKey: 'waiting_room',
     type: 'waiting',
     waitSeconds: 10 * 60,
     waitImageId: getStockImageId('waiting_room'),
@@ -226,6 +243,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'carRide',
+    coverKey: 'car',
     type: 'waiting',
     waitSeconds: 20 * 60,
     waitImageId: getStockImageId('car'),
@@ -240,6 +258,7 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
   },
   {
     key: 'calmingDown',
+    coverKey: 'deep_breaths',
     type: 'schedule',
     steps: [
       'quiet_corner',
@@ -250,6 +269,6 @@ export const READY_MADE_DEFINITIONS: ReadyMadeDefinition[] = [
       'ready',
     ],
   },
-  { key: 'myFeelings', ...STARTER_DEFINITIONS.feelings },
-  { key: 'checkIn', ...STARTER_DEFINITIONS.scale },
+  { key: 'myFeelings', coverKey: 'happy', ...STARTER_DEFINITIONS.feelings },
+  { key: 'checkIn', coverKey: 'ui_thermometer', ...STARTER_DEFINITIONS.scale },
 ];

@@ -8,6 +8,7 @@ export interface BoardDefinition extends Partial<
   >
 > {
   type: BoardType;
+  coverKey?: string;
   steps?: string[];
   choices?: string[];
   feelings?: string[];

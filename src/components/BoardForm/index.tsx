@@ -5,6 +5,7 @@ import type { FlatList } from 'react-native-gesture-handler';
 import {
   type BoardDraft,
   type DraftItem,
+  hasSizeLevels,
   type ListRole,
 } from '../../domain/boardDraft';
 import { hasChanges } from '../../domain/drafts';
@@ -24,12 +25,12 @@ import { DurationField } from '../DurationField';
 import { EditorFrame } from '../EditorFrame';
 import { SortableList } from '../SortableList';
 import { TextField } from '../TextField';
+import { BoardPictures } from './BoardPictures';
 import { ListFooter } from './ListFooter';
 import { ListHeader } from './ListHeader';
 import { ScheduleOptions } from './ScheduleOptions';
 import { SizeOptions } from './SizeOptions';
 import { useItemRowContent } from './useItemRowContent';
-import { WaitingPictures } from './WaitingPictures';
 
 interface BoardFormProps {
   draft: BoardDraft;
@@ -43,13 +44,6 @@ const LIST_ROLES: Record<BoardType, [ListRole, ...ListRole[]]> = {
   waiting: ['choice'],
   feelings: ['feeling', 'helper'],
   scale: ['feeling', 'helper'],
-};
-
-const TYPE_OPTIONS = {
-  schedule: ScheduleOptions,
-  waiting: WaitingPictures,
-  feelings: SizeOptions,
-  scale: SizeOptions,
 };
 
 export function BoardForm({
@@ -73,7 +67,7 @@ export function BoardForm({
     [role],
   );
   const exitEditor = useDraftExit(hasChanges(draft), closeBoardDraft);
-  const saveBoard = useSaveBoardDraft(() => exitEditor(onSaved));
+  const saveMutation = useSaveBoardDraft(() => exitEditor(onSaved));
   const nameError = getNameError(name, MAX_BOARD_NAME_LENGTH);
 
   function submitForm(): void {
@@ -83,7 +77,7 @@ export function BoardForm({
       optionsColumn.current?.scrollTo({ y: 0 });
       nameInput.current?.focus();
     } else {
-      saveBoard.mutate(draft);
+      saveMutation.mutate(draft);
     }
   }
 
@@ -107,12 +101,18 @@ export function BoardForm({
       )}
     </>
   );
-  const TypeOptions = TYPE_OPTIONS[type];
+  const optionFields = (
+    <>
+      {type === 'schedule' && <ScheduleOptions values={values} />}
+      {hasSizeLevels(values.options) && <SizeOptions values={values} />}
+      <BoardPictures values={values} />
+    </>
+  );
 
   return (
     <EditorFrame
       title={t('boardEditor.title')}
-      isSaving={saveBoard.isPending}
+      isSaving={saveMutation.isPending}
       onBack={onBack}
       onSave={submitForm}
     >
@@ -125,7 +125,7 @@ export function BoardForm({
               contentContainerStyle={styles.options}
             >
               {mainFields}
-              <TypeOptions values={values} />
+              {optionFields}
             </ScrollView>
           </View>
         )}
@@ -148,7 +148,7 @@ export function BoardForm({
           footer={
             <View style={styles.footer}>
               <ListFooter values={values} role={role} />
-              {!isWide && <TypeOptions values={values} />}
+              {!isWide && optionFields}
             </View>
           }
         />

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { getReadyMadeBoards } from '../../assets/readyMadeBoards';
-import type { BoardTemplate } from '../../domain/boardTemplate';
+import { type BoardTemplate, getThumbnailId } from '../../domain/boardTemplate';
 import { useAddReadyMadeBoard } from '../../hooks/queries/editorQueries';
 import { useLayout } from '../../hooks/useLayout';
 import { useTapGuard } from '../../hooks/useTapGuard';
@@ -26,7 +26,7 @@ export function ReadyMadeBoards({
   const templates = useMemo(getReadyMadeBoards, []);
   const [previewedTemplate, setPreviewedTemplate] =
     useState<BoardTemplate | null>(null);
-  const addBoard = useAddReadyMadeBoard();
+  const addMutation = useAddReadyMadeBoard();
   const guardTap = useTapGuard();
   const minTileWidth =
     (isWide ? MIN_WIDE_TILE_WIDTH : MIN_TILE_WIDTH) * fontScale;
@@ -44,11 +44,7 @@ export function ReadyMadeBoards({
           >
             <BoardThumbnail
               type={template.options.type}
-              imageId={
-                template.options.waitImageId ??
-                template.items[0]?.imageId ??
-                null
-              }
+              imageId={getThumbnailId(template)}
               pictureSize={isWide ? 64 : 48}
               style={styles.thumbnail}
             />
@@ -63,10 +59,10 @@ export function ReadyMadeBoards({
       {previewedTemplate && (
         <TemplatePreview
           template={previewedTemplate}
-          isBusy={addBoard.isPending}
+          isBusy={addMutation.isPending}
           onUse={() =>
             guardTap(() =>
-              addBoard.mutate(previewedTemplate, { onSuccess: onAdded }),
+              addMutation.mutate(previewedTemplate, { onSuccess: onAdded }),
             )
           }
           onClose={() => setPreviewedTemplate(null)}

@@ -31,6 +31,7 @@ export const createTables: readonly string[] = [
     profileId TEXT NOT NULL REFERENCES child_profiles (id) ON DELETE CASCADE,
     type TEXT NOT NULL,
     name TEXT NOT NULL,
+    coverImageId TEXT,
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     sortIndex INTEGER NOT NULL,
@@ -45,6 +46,7 @@ export const createTables: readonly string[] = [
   )`,
   `CREATE INDEX boards_by_profile ON boards (profileId, sortIndex)`,
   `CREATE INDEX boards_by_last_reset ON boards (resetPolicy, lastResetAt)`,
+  `CREATE INDEX boards_by_cover_image ON boards (coverImageId)`,
   `CREATE INDEX boards_by_wait_image ON boards (waitImageId)`,
   `CREATE INDEX boards_by_finish_image ON boards (finishImageId)`,
 

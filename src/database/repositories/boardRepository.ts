@@ -21,9 +21,10 @@ export interface BoardRepository {
   delete(id: string): Promise<void>;
 }
 
+/** `thumbnailId` follows the rule of `getThumbnailId`. */
 const SUMMARY_QUERY = `
   SELECT id, type, name, waitSeconds,
-    COALESCE(waitImageId, (
+    COALESCE(coverImageId, waitImageId, (
       SELECT imageId FROM board_items
       WHERE boardId = boards.id AND imageId IS NOT NULL
         AND role = CASE boards.type WHEN 'schedule' THEN 'step' WHEN 'feelings' THEN 'feeling' END
@@ -41,6 +42,7 @@ export function createBoardRepository(driver: SqlDriver): BoardRepository {
     profileId: 'value',
     type: 'value',
     name: 'value',
+    coverImageId: 'value',
     createdAt: 'value',
     updatedAt: 'value',
     sortIndex: 'value',

@@ -12,7 +12,7 @@ export interface MediaRepository {
 /** Every column that can hold a media id, by table. */
 const REFERENCE_COLUMNS = {
   board_items: ['imageId', 'audioId'],
-  boards: ['waitImageId', 'finishImageId'],
+  boards: ['coverImageId', 'waitImageId', 'finishImageId'],
   child_profiles: ['imageId'],
   draft_media: ['mediaId'],
   feeling_entries: ['feelingImageId', 'helperImageId'],

@@ -56,6 +56,7 @@ const board = z.object({
   profileId: optionalId,
   type: z.enum(BOARD_TYPES),
   name: limitLength(z.string().trim().min(1), MAX_BOARD_NAME_LENGTH),
+  coverImageId: optionalId,
   createdAt: datetime,
   updatedAt: datetime,
   sortIndex: index,

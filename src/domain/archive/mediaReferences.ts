@@ -42,6 +42,7 @@ function mapMediaIds(
   return {
     boards: content.boards.map(board => ({
       ...board,
+      coverImageId: mapId('image', board.coverImageId, board.name),
       waitImageId: mapId('image', board.waitImageId, board.name),
       finishImageId: mapId('image', board.finishImageId, board.name),
     })),

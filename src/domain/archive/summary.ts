@@ -1,3 +1,4 @@
+import { getThumbnailId } from '../boardTemplate';
 import type { BoardItem, BoardType, MediaKind } from '../types';
 import type { ArchiveContent, Manifest } from './types';
 
@@ -43,19 +44,16 @@ function listBoardPreviews({
   profiles,
 }: ArchiveContent): BoardPreview[] {
   const cardsByBoardId = groupCardsByBoard(items);
-  return boards.map(({ id, name, type, profileId, waitImageId }) => {
+  return boards.map(board => {
+    const { id, name, type, profileId } = board;
     const cards = cardsByBoardId.get(id) ?? [];
-    const firstCard = cards.find(
-      ({ role, imageId }) =>
-        imageId !== null && (role === 'step' || role === 'feeling'),
-    );
     return {
       id,
       name,
       type,
       profileName:
         profiles.find(profile => profile.id === profileId)?.name ?? null,
-      thumbnailId: waitImageId ?? firstCard?.imageId ?? null,
+      thumbnailId: getThumbnailId({ options: board, items: cards }),
       itemCount: cards.length,
     };
   });

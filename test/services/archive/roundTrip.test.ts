@@ -90,6 +90,7 @@ const board = fc.constantFrom(...BOARD_TYPES).chain(type =>
     lastResetAt: fc.option(timestamp),
     sizeLevels,
     waitSeconds: type === 'waiting' ? duration : fc.constant(null),
+    coverImageId: imageId,
     waitImageId: imageId,
     finishImageId: imageId,
     visibleStepCount: fc.constantFrom(1, 2, null),

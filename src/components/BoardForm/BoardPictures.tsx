@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoardValues } from '../../domain/boardDraft';
+import { getThumbnailId } from '../../domain/boardTemplate';
 import {
   DEFAULT_FINISH_IMAGE_ID,
   DEFAULT_WAIT_IMAGE_ID,
@@ -10,6 +11,7 @@ import {
 import { usePersistDrafts } from '../../hooks/usePersistDrafts';
 import { updateBoardOptions } from '../../store/draftStore';
 import { CARD_GAP, spacing } from '../../theme';
+import { BoardThumbnail } from '../BoardThumbnail';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
@@ -18,19 +20,49 @@ import { PictureField } from '../PictureField';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
 
-const FIELDS = ['waitImageId', 'finishImageId'] as const;
-type Field = (typeof FIELDS)[number];
+type Field = 'coverImageId' | 'waitImageId' | 'finishImageId';
 
-const DEFAULT_IMAGE_IDS: Record<Field, string> = {
+const DEFAULT_IMAGE_IDS = {
   waitImageId: DEFAULT_WAIT_IMAGE_ID,
   finishImageId: DEFAULT_FINISH_IMAGE_ID,
 };
+const THUMBNAIL_PICTURE_RATIO = 0.75;
 
-export function WaitingPictures({
-  values: { options },
-}: {
+interface FieldPreviewProps {
   values: BoardValues;
-}): ReactNode {
+  field: Field;
+  size: number;
+}
+
+/** What the child sees for `field`, whether it is set or not. */
+function FieldPreview({
+  values: { options, items },
+  field,
+  size,
+}: FieldPreviewProps): ReactNode {
+  return field === 'coverImageId' ? (
+    <BoardThumbnail
+      type={options.type}
+      imageId={getThumbnailId({ options, items: Object.values(items).flat() })}
+      pictureSize={size * THUMBNAIL_PICTURE_RATIO}
+      style={{ height: size, width: size }}
+    />
+  ) : (
+    <Picture
+      imageId={options[field] ?? DEFAULT_IMAGE_IDS[field]}
+      size={size}
+      tile="always"
+    />
+  );
+}
+
+/** The pictures that belong to the board and not to one of its items. */
+export function BoardPictures({ values }: { values: BoardValues }): ReactNode {
+  const { options } = values;
+  const fields: Field[] =
+    options.type === 'waiting'
+      ? ['waitImageId', 'finishImageId', 'coverImageId']
+      : ['coverImageId'];
   const { t } = useTranslation();
   const persistDrafts = usePersistDrafts();
   const [editedField, setEditedField] = useState<Field | null>(null);
@@ -41,9 +73,9 @@ export function WaitingPictures({
   }
 
   return (
-    <Section title={t('boardEditor.pictures')}>
+    <Section title={t('boardEditor.pictures', { count: fields.length })}>
       <ListCard>
-        {FIELDS.map(field => (
+        {fields.map(field => (
           <ListRow
             key={field}
             kind="link"
@@ -53,13 +85,7 @@ export function WaitingPictures({
                 ? 'boardEditor.standardPicture'
                 : 'boardEditor.chosenPicture',
             )}
-            leading={
-              <Picture
-                imageId={options[field] ?? DEFAULT_IMAGE_IDS[field]}
-                size={56}
-                tile="always"
-              />
-            }
+            leading={<FieldPreview values={values} field={field} size={56} />}
             onPress={() => setEditedField(field)}
           />
         ))}
@@ -70,12 +96,9 @@ export function WaitingPictures({
           onClose={() => setEditedField(null)}
         >
           <View style={styles.sheet}>
-            <Picture
-              imageId={options[editedField] ?? DEFAULT_IMAGE_IDS[editedField]}
-              size={120}
-              tile="always"
-              style={styles.preview}
-            />
+            <View style={styles.preview}>
+              <FieldPreview values={values} field={editedField} size={120} />
+            </View>
             <PictureField
               draftKey="board"
               onBeforeCapture={persistDrafts}
