@@ -143,8 +143,8 @@ describe.each([
     '2027-03-14T01:00-04:00',
     '2027-02-19T00:00-05:00',
   ],
-])('in %s', (timeZone, ...dates) => {
-  const [midnight, weekStart, monthStart] = dates.map(Date.parse);
+])('in %s', (timeZone, ...boundaries) => {
+  const [midnight, weekStart, monthStart] = boundaries.map(Date.parse);
   beforeEach(() => setTimeZone(timeZone));
 
   test.each([

@@ -64,7 +64,7 @@ export function FeelingStep({
     >
       <AppText
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant={layout.isShort ? 'heading' : 'title'}
         align="center"
       >

@@ -18,7 +18,7 @@ export function CountingActivity(props: ActivityProps): ReactNode {
       title={t('feelings.startActivity.counting')}
       renderContent={diameter => (
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="hero"
           color="onTile"
           allowFontScaling={false}

@@ -35,7 +35,7 @@ export function SummaryStage({
           {renderContent(diameter)}
         </View>
       </View>
-      <View aria-live="polite" style={styles.texts}>
+      <View collapsable={false} aria-live="polite" style={styles.texts}>
         {caption ? (
           <AppText variant="label" color="textSecondary" align="center">
             {caption}

@@ -69,6 +69,7 @@ export function HistoryFilters({
         }))}
         value={dayCount}
         onChange={onChangeDayCount}
+        style={styles.period}
       />
       <SelectButton
         label={t('history.filterLabel', { name: boardName })}
@@ -92,5 +93,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  period: { flexBasis: 190, flexGrow: 1, maxWidth: 280 },
   select: { flexBasis: 124, flexGrow: 1, maxWidth: 280 },
 });

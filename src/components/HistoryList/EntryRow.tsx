@@ -26,7 +26,7 @@ interface EntryRowProps {
 }
 
 /** Pressing the entry opens its note. */
-export const EntryRow = memo(function EntryRow({
+export const EntryRow = memo(function EntryRowContent({
   entry,
   uses24HourClock,
   onDelete,

@@ -24,7 +24,7 @@ interface HistoryPatternsProps {
 const DAYS_PER_WEEK = 7;
 
 /** The counts and charts of the chosen period. */
-export const HistoryPatterns = memo(function HistoryPatterns({
+export const HistoryPatterns = memo(function HistoryPatternsContent({
   period,
   statistics,
 }: HistoryPatternsProps): ReactNode {
