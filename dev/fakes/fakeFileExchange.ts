@@ -9,7 +9,7 @@ import { type FakeFileStorage, getFileName } from './fakeFileStorage';
 import { MethodFaults } from './faults';
 import type { FakeHost, NamedFile } from './host';
 
-export interface SentFile extends NamedFile {
+interface SentFile extends NamedFile {
   mime: string;
 }
 
@@ -55,7 +55,9 @@ export class FakeFileExchange
       this.throwIfFailing('pickFile');
       const file = this.nextPickedFile ?? (await this.host.chooseFile());
       this.nextPickedFile = null;
-      return file === null ? null : this.createExternalFile(file);
+      return (
+        file && { ...this.createExternalFile(file), bytes: file.bytes.length }
+      );
     });
   }
 

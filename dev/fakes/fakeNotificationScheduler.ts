@@ -9,11 +9,11 @@ import type { FakeAppLifecycle } from './fakeAppLifecycle';
 import type { FakeClock } from './fakeClock';
 import { MethodFaults } from './faults';
 
-export interface ScheduledNotification extends TimerNotification {
+interface ScheduledNotification extends TimerNotification {
   isExact: boolean;
 }
 
-export interface FiredNotification extends ScheduledNotification {
+interface FiredNotification extends ScheduledNotification {
   /** False when notifications were not granted. A vibration counts as a sound. */
   hasSounded: boolean;
 }

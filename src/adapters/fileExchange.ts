@@ -3,6 +3,8 @@ import type { TemporaryFile, Unsubscribe } from '../domain/types';
 /** A file that another app or the document picker offers, not yet copied. */
 export interface ExternalFile {
   uri: string;
+  /** Absent for "Open with", and when the file's provider reports no size. */
+  bytes?: number;
 }
 
 /** The only ways in which a file enters or leaves the app. */

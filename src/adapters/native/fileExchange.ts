@@ -11,13 +11,14 @@ import { hasErrorCode } from './errorCode';
 import { fileStorage } from './fileStorage';
 import { getFileName, getFilePath, getFileUri, isFileUri } from './fileUri';
 import { createOpenedFileSubscriber } from './openedFiles';
+import { runModalController } from './runModalController';
 
 /** The picker rejects on cancel; this returns null instead. */
 async function runPicker<Result>(
   openPicker: () => Promise<Result>,
 ): Promise<Result | null> {
   try {
-    return await openPicker();
+    return await runModalController(openPicker);
   } catch (error) {
     if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
       return null;
@@ -28,7 +29,12 @@ async function runPicker<Result>(
 
 async function pickFile(): Promise<ExternalFile | null> {
   const documents = await runPicker(() => pick({ type: types.allFiles }));
-  return documents && { uri: documents[0].uri };
+  return (
+    documents && {
+      uri: documents[0].uri,
+      bytes: documents[0].size ?? undefined,
+    }
+  );
 }
 
 /** blob-util streams a content URI, but does not decode a file URI. */
@@ -41,11 +47,13 @@ function copyExternalFile(
 }
 
 async function shareFile({ path, mime }: TemporaryFile): Promise<boolean> {
-  const { success } = await Share.open({
-    url: getFileUri(path),
-    type: mime,
-    failOnCancel: false,
-  });
+  const { success } = await runModalController(() =>
+    Share.open({
+      url: getFileUri(path),
+      type: mime,
+      failOnCancel: false,
+    }),
+  );
   return success;
 }
 

@@ -11,6 +11,7 @@ import { classifyWriteError, fileStorage } from './fileStorage';
 import { getFileName, getFilePath } from './fileUri';
 import { permissions } from './permissions';
 import { inspectPhoto } from './photoInspection';
+import { runModalController } from './runModalController';
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -75,7 +76,7 @@ export const imagePicker: ImagePicker = {
 
     const launch = origin === 'camera' ? launchCamera : launchImageLibrary;
     const { assets, didCancel, errorCode, errorMessage } =
-      await launch(PICKER_OPTIONS);
+      await runModalController(() => launch(PICKER_OPTIONS));
     if (didCancel) {
       return { status: 'cancelled' };
     }

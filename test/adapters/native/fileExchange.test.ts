@@ -43,6 +43,13 @@ describe('picking', () => {
     expect(await exchange.pickFile()).toEqual({ uri: CONTENT_URI });
   });
 
+  test("reports the picked file's size", async () => {
+    jest
+      .mocked(pick)
+      .mockResolvedValue([{ uri: CONTENT_URI, size: 512 }] as never);
+    expect(await exchange.pickFile()).toMatchObject({ bytes: 512 });
+  });
+
   test('returns null when cancelled', async () => {
     jest.mocked(pick).mockRejectedValue(CANCELLATION);
     expect(await exchange.pickFile()).toBeNull();
