@@ -8,12 +8,20 @@ export interface Drafts {
   item: ItemDraft | null;
 }
 
+/** The board and item editors have at most one draft each; the child editor has one per child. */
+export type DraftKey = 'board' | 'item' | `profile-${string}`;
+
+/** A null `profileId` stands for a child who is being added. */
+export function getProfileDraftKey(profileId: string | null): DraftKey {
+  return `profile-${profileId ?? 'new'}`;
+}
+
 export function hasChanges(draft: BoardDraft | ItemDraft): boolean {
   return !dequal(draft.values, draft.initialValues);
 }
 
 /** Drops the drafts with no changes, except a board whose item has some. */
-export function keepChangedDrafts({ board, item }: Drafts): Drafts {
+export function filterChangedDrafts({ board, item }: Drafts): Drafts {
   const isItemKept =
     item !== null &&
     hasChanges(item) &&

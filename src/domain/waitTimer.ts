@@ -1,13 +1,13 @@
 import { MAX_DURATION_SECONDS } from './limits';
 import { getStockImageId } from './stockIds';
-import type { BoardItem, WaitTimer } from './types';
+import type { BoardItem, BoardOptions, ItemOptions, WaitTimer } from './types';
 
 const MAX_DURATION_MS = MAX_DURATION_SECONDS * 1000;
 const EXTENSION_MS = 60_000;
 const NOTIFICATION_ID_PREFIX = 'timer-';
 
 /** How long before `endsAt` an app in the foreground takes over the sound. */
-export const HANDOVER_MS = 2000;
+export const FOREGROUND_ALERT_LEAD_MS = 2000;
 /** How long after `endsAt` the notification sounds if that app then fails to. */
 export const FALLBACK_DELAY_MS = 3000;
 
@@ -155,7 +155,7 @@ export function correctClockChange(timer: WaitTimer, now: number): WaitTimer {
 }
 
 /**
- * A notification also sounds in the foreground, so during the handover it is
+ * A notification also sounds in the foreground, so shortly before zero it is
  * postponed. It is not cancelled, because the process can still be killed.
  */
 export function getNotificationTime(
@@ -163,7 +163,7 @@ export function getNotificationTime(
   now: number,
   isForeground: boolean,
 ): number {
-  return isForeground && endsAt - now <= HANDOVER_MS
+  return isForeground && endsAt - now <= FOREGROUND_ALERT_LEAD_MS
     ? endsAt + FALLBACK_DELAY_MS
     : endsAt;
 }
@@ -180,5 +180,16 @@ export function findNextFinish(
     finishedTimers.find(
       ({ boardId }) => getNotificationId(boardId) === pressedNotificationId,
     ) ?? finishedTimers[0]
+  );
+}
+
+/** True when a child can start a timer on any of `boards`, whose items are `items`. */
+export function hasAnyTimer(
+  boards: readonly Pick<BoardOptions, 'type'>[],
+  items: readonly ItemOptions[],
+): boolean {
+  return (
+    boards.some(({ type }) => type === 'waiting') ||
+    items.some(({ durationSeconds }) => durationSeconds !== null)
   );
 }

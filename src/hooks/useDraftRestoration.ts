@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { keepChangedDrafts } from '../domain/drafts';
+import { filterChangedDrafts } from '../domain/drafts';
 import { useDraftStore } from '../store/draftStore';
 import { runDetached } from '../utils/logError';
 import { useDraftAutosave } from './useDraftAutosave';
@@ -40,7 +40,7 @@ export function useDraftRestoration(): void {
     if (isEditorOpen || (!openDrafts.board && !openDrafts.item)) {
       return;
     }
-    const changedDrafts = keepChangedDrafts(openDrafts);
+    const changedDrafts = filterChangedDrafts(openDrafts);
     useDraftStore.setState(changedDrafts);
     if (changedDrafts.board) {
       navigation.navigate('BoardEditor');

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { keepChangedDrafts } from '../domain/drafts';
+import { filterChangedDrafts } from '../domain/drafts';
 import { startStoredBoardDraft, useDraftStore } from '../store/draftStore';
 import { showToast } from '../store/toastStore';
 import { useServices } from './useServices';
@@ -15,7 +15,7 @@ export function useOpenBoardEditor(): (boardId: string) => void {
     mutationFn: (boardId: string) => boards.findBoard(boardId),
     onSuccess(content, boardId) {
       // The unlock that allowed this call has already reopened a changed draft, which must not be replaced.
-      const { board, item } = keepChangedDrafts(useDraftStore.getState());
+      const { board, item } = filterChangedDrafts(useDraftStore.getState());
       if (board || item) {
         if (board?.boardId !== boardId) {
           showToast(t('boardEditor.pendingDraft'), 'info');

@@ -19,7 +19,7 @@ export function TimerSoundScreen({
   navigation,
 }: RootScreenProps<'TimerSound'>): ReactNode {
   const { t } = useTranslation();
-  const testAlert = useTestAlert();
+  const testMutation = useTestAlert();
   const duration = formatDuration(TEST_ALERT_DELAY_SECONDS);
 
   function reportTestAlert(isScheduled: boolean): void {
@@ -50,9 +50,9 @@ export function TimerSoundScreen({
               variant="contrast"
               label={t('timerSound.test')}
               icon={BellRing}
-              isBusy={testAlert.isPending}
+              isBusy={testMutation.isPending}
               onPress={() =>
-                testAlert.mutate(undefined, { onSuccess: reportTestAlert })
+                testMutation.mutate(undefined, { onSuccess: reportTestAlert })
               }
             />
             <AppText variant="caption" color="textSecondary">

@@ -10,6 +10,9 @@ export interface Playback {
   stop(): void;
 }
 
+/** Called as soon as `source` fails, before the next source plays. */
+type SourceErrorListener = (source: MediaSource) => void;
+
 /** One sound plays at a time: a new playback stops the previous one. */
 export interface AudioService {
   /** Plays the clips in order and skips null ids. Ignored during an alert. */
@@ -17,7 +20,10 @@ export interface AudioService {
   /** Has no effect on an alert. */
   stopClips(): void;
   /** Plays `sources` in order. `playClips` cannot interrupt them. */
-  playAlert(sources: readonly MediaSource[]): Playback;
+  playAlert(
+    sources: readonly MediaSource[],
+    onError?: SourceErrorListener,
+  ): Playback;
 }
 
 export function createAudioService(
@@ -34,6 +40,7 @@ export function createAudioService(
   function startPlayback(
     sources: readonly MediaSource[],
     isAlert: boolean,
+    onError?: SourceErrorListener,
   ): Playback {
     const playback = { isAlert };
     current = playback;
@@ -46,6 +53,7 @@ export function createAudioService(
         } catch (error) {
           hasFailed = true;
           logError('AudioPlayer.play', error);
+          onError?.(source);
         }
         if (current !== playback) {
           return 'stopped';
@@ -84,6 +92,6 @@ export function createAudioService(
         stopPlayer();
       }
     },
-    playAlert: sources => startPlayback(sources, true),
+    playAlert: (sources, onError) => startPlayback(sources, true, onError),
   };
 }

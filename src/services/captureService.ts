@@ -1,17 +1,20 @@
 import type { RecordingProgress } from '../adapters/audioRecorder';
 import type { ImageOrigin, ImagePickResult } from '../adapters/imagePicker';
 import type { PermissionName } from '../adapters/permissions';
-import type { DraftKey } from '../database/repositories/draftRepository';
+import type { DraftKey } from '../domain/drafts';
 import { MAX_RECORDING_MS } from '../domain/limits';
+import type { TemporaryFile } from '../domain/types';
 import { logError } from '../utils/logError';
 import type { CoreServices } from './coreServices';
 import type { IncomingMedia } from './mediaService';
 
-export type PhotoResult =
+type RecordedFile = TemporaryFile & { durationMs: number };
+
+type PhotoResult =
   | { status: 'picked'; imageId: string }
   | Exclude<ImagePickResult, { status: 'picked' }>;
 
-export type RecordingResult =
+type RecordingResult =
   { status: 'recorded'; audioId: string } | { status: 'cancelled' | 'denied' };
 
 export interface RecordingControls {
@@ -21,7 +24,7 @@ export interface RecordingControls {
   cancel(): void;
 }
 
-export interface RecordingListener {
+interface RecordingListener {
   /** Called once the microphone is on. */
   onStart(controls: RecordingControls): void;
   onProgress(progress: RecordingProgress): void;
@@ -35,6 +38,8 @@ export interface CaptureService {
     draftKey: DraftKey,
     listener: RecordingListener,
   ): Promise<RecordingResult>;
+  /** Keeps a running recording, and resolves once the microphone is off. Never rejects. */
+  stopRecording(): Promise<void>;
 }
 
 export function createCaptureService({
@@ -45,6 +50,10 @@ export function createCaptureService({
 }: CoreServices): CaptureService {
   const { appLifecycle, audioRecorder, fileStorage, imagePicker, permissions } =
     adapters;
+  let latestRecording: {
+    stopController: AbortController;
+    result: Promise<unknown>;
+  } | null = null;
 
   function requestPermission(name: PermissionName): Promise<boolean> {
     return systemUi.runWithSystemUi(() => permissions.requestPermission(name));
@@ -70,6 +79,7 @@ export function createCaptureService({
   /** Resolves with whether to keep the recording. */
   function waitForRecordingEnd(
     onStart: RecordingListener['onStart'],
+    stopSignal: AbortSignal,
   ): Promise<boolean> {
     return new Promise(resolve => {
       const timeout = setTimeout(() => endRecording(true), MAX_RECORDING_MS);
@@ -81,11 +91,23 @@ export function createCaptureService({
         unsubscribe();
         resolve(isKept);
       }
+      stopSignal.addEventListener('abort', () => endRecording(true));
       onStart({
         stop: () => endRecording(true),
         cancel: () => endRecording(false),
       });
     });
+  }
+
+  async function recordFile(
+    { onStart, onProgress }: RecordingListener,
+    stopSignal: AbortSignal,
+  ): Promise<{ file: RecordedFile; isKept: boolean }> {
+    await audioRecorder.start(onProgress);
+    // A stop that came while the microphone was starting leaves nothing to keep.
+    const isKept =
+      !stopSignal.aborted && (await waitForRecordingEnd(onStart, stopSignal));
+    return { file: await audioRecorder.stop(), isKept };
   }
 
   return {
@@ -111,14 +133,15 @@ export function createCaptureService({
       return { status: 'picked', imageId };
     },
 
-    async recordVoice(draftKey, { onStart, onProgress }) {
+    async recordVoice(draftKey, listener) {
       if (!(await requestPermission('microphone'))) {
         return { status: 'denied' };
       }
       audio.stopClips();
-      await audioRecorder.start(onProgress);
-      const isKept = await waitForRecordingEnd(onStart);
-      const file = await audioRecorder.stop();
+      const stopController = new AbortController();
+      const result = recordFile(listener, stopController.signal);
+      latestRecording = { stopController, result };
+      const { file, isKept } = await result;
       if (!isKept) {
         await fileStorage.removePath(file.path);
         return { status: 'cancelled' };
@@ -133,6 +156,12 @@ export function createCaptureService({
         durationMs,
       });
       return { status: 'recorded', audioId };
+    },
+
+    async stopRecording() {
+      latestRecording?.stopController.abort();
+      // `recordVoice` reports a failure.
+      await Promise.allSettled([latestRecording?.result]);
     },
   };
 }

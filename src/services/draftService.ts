@@ -1,8 +1,11 @@
 import type { ZodType } from 'zod/v3';
 import type { Repositories } from '../database/repositories';
-import type { DraftKey } from '../database/repositories/draftRepository';
 import type { BoardDraft } from '../domain/boardDraft';
-import { type Drafts, keepChangedDrafts } from '../domain/drafts';
+import {
+  type DraftKey,
+  type Drafts,
+  filterChangedDrafts,
+} from '../domain/drafts';
 import { boardDraftSchema, itemDraftSchema } from '../domain/draftSchema';
 import { getItemContent, type ItemDraft } from '../domain/itemDraft';
 import { getStockKey } from '../domain/stockIds';
@@ -64,7 +67,7 @@ async function writeDraft(
 }
 
 /** Drops the drafts whose child or stored board has been deleted. */
-async function keepOwnedDrafts(
+async function filterOwnedDrafts(
   { boards, profiles }: Repositories,
   { board, item }: Drafts,
 ): Promise<Drafts> {
@@ -113,9 +116,9 @@ export function createDraftService(
           boardJson === null ? null : parseDraft(boardJson, boardDraftSchema),
         item: itemJson === null ? null : parseDraft(itemJson, itemDraftSchema),
       };
-      const drafts = keepChangedDrafts(
+      const drafts = filterChangedDrafts(
         await database.read(repositories =>
-          keepOwnedDrafts(repositories, parsedDrafts),
+          filterOwnedDrafts(repositories, parsedDrafts),
         ),
       );
       await persistDrafts(drafts);

@@ -31,12 +31,13 @@ export interface Services extends CoreServices {
 export async function openServices(adapters: Adapters): Promise<Services> {
   const database = await openDatabase(await adapters.openSqlDriver());
   const core = createCoreServices(adapters, database);
-  const timers = createTimerService(core);
+  const capture = createCaptureService(core);
+  const timers = createTimerService(core, capture);
   return {
     ...core,
     archives: createArchiveService(core),
     boards: createBoardService(core, timers),
-    capture: createCaptureService(core),
+    capture,
     drafts: createDraftService(core, timers),
     history: createHistoryService(core),
     library: createLibraryService(core),

@@ -1,3 +1,4 @@
+import { getProfileDraftKey } from '../domain/drafts';
 import type { ChildProfile } from '../domain/types';
 import { createId } from '../utils/createId';
 import type { CoreServices } from './coreServices';
@@ -18,7 +19,7 @@ export interface ProfileService {
     options: ProfileOptions,
   ): Promise<string>;
   /** Releases a photo that was taken for a profile that was not saved. */
-  discardProfileDraft(): Promise<void>;
+  discardProfileDraft(profileId: string | null): Promise<void>;
   countContents(profileId: string): Promise<ProfileContents>;
   /** Rejects for the only child. */
   deleteProfile(profileId: string): Promise<void>;
@@ -41,21 +42,23 @@ export function createProfileService(
         } else {
           await profiles.update(id, options);
         }
-        await drafts.delete('profile');
+        await drafts.delete(getProfileDraftKey(profileId));
       });
       await media.sweepUnreferenced();
       return id;
     },
 
-    async discardProfileDraft() {
-      await database.write(({ drafts }) => drafts.delete('profile'));
+    async discardProfileDraft(profileId) {
+      await database.write(({ drafts }) =>
+        drafts.delete(getProfileDraftKey(profileId)),
+      );
       await media.sweepUnreferenced();
     },
 
     countContents: profileId =>
       database.read(async ({ boards, entries }) => ({
         boardCount: (await boards.listByProfile(profileId)).length,
-        entryCount: await entries.countByProfile(profileId),
+        entryCount: await entries.countMatches({ profileId, boardId: null }),
       })),
 
     async deleteProfile(profileId) {
@@ -70,7 +73,7 @@ export function createProfileService(
           await settings.update({ currentProfileId: otherProfile.id });
         }
         await profiles.delete(profileId);
-        await drafts.delete('profile');
+        await drafts.delete(getProfileDraftKey(profileId));
       });
       await timers.reconcile();
       await media.sweepUnreferenced();

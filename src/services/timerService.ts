@@ -10,6 +10,7 @@ import {
   type TimerTarget,
 } from '../domain/waitTimer';
 import { logError } from '../utils/logError';
+import type { CaptureService } from './captureService';
 import type { CoreServices } from './coreServices';
 import { createNotificationRegistry } from './timer/notificationRegistry';
 import {
@@ -46,11 +47,14 @@ export interface TimerService {
   dismissFinish(boardId: string): Promise<void>;
 }
 
-export function createTimerService(core: CoreServices): TimerService {
+export function createTimerService(
+  core: CoreServices,
+  capture: CaptureService,
+): TimerService {
   const { appLifecycle, clock, notificationScheduler } = core.adapters;
   const mutex = new Mutex();
   const store = createStore<TimerSnapshot>(() => ({ timers: [] }));
-  const alerts = createTimerAlertService(core);
+  const alerts = createTimerAlertService(core, capture);
   const notifications = createNotificationRegistry(notificationScheduler);
   const storage = createTimerStorage(core.database);
   const reconcileTimers = createTimerReconciler(core, {

@@ -68,3 +68,9 @@ test('the permission state is read again on resume', async () => {
   await app.resumeApp();
   expect(queryButton('Turn on notifications')).toBeNull();
 });
+
+test('the test alert first plays the sound in the app', async () => {
+  const { phone } = await openTimerSound();
+  await pressButton('Send a test alert');
+  expect(phone.audioPlayer.playedNames).toEqual(['timer_chime.wav']);
+});

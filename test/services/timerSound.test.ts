@@ -1,3 +1,4 @@
+import { flushTasks } from '../support/time';
 import {
   countSounds,
   createWaitingBoard,
@@ -151,6 +152,66 @@ test('"Vibrate only" vibrates and plays nothing', async () => {
   await driver.advanceTime(62_000);
   expect(driver.phone.audioPlayer.playedNames).toEqual([]);
   expect(driver.phone.device.vibrationCount).toBe(1);
+});
+
+describe('when playback fails', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    await driver.start();
+  });
+
+  test('a notification replaces the timer sound', async () => {
+    driver.phone.audioPlayer.failNext('play');
+    await driver.advanceTime(60_500);
+    await driver.services.timers.reconcile();
+    await driver.advanceTime(500);
+    expect(countSounds(driver.phone)).toEqual(NOTIFICATION_ONCE);
+  });
+
+  test('Done removes that notification', async () => {
+    driver.phone.audioPlayer.failNext('play');
+    await driver.advanceTime(62_000);
+    await driver.services.timers.dismissFinish(driver.boardId);
+    expect(driver.phone.notificationScheduler.displayed).toEqual([]);
+  });
+
+  test('no notification replaces the voice', async () => {
+    await driver.advanceTime(60_000);
+    driver.phone.audioPlayer.failNext('play');
+    await driver.advanceTime(10_000);
+    expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+  });
+});
+
+describe('a timer that ends during a recording', () => {
+  beforeEach(async () => {
+    await driver.start(10);
+    driver.services.capture.recordVoice('item', {
+      onStart: jest.fn(),
+      onProgress: jest.fn(),
+    });
+    await flushTasks();
+  });
+
+  test('keeps what was recorded until zero', async () => {
+    await driver.advanceTime(20_000);
+    expect(
+      driver.phone.database.query('SELECT durationMs FROM media_assets'),
+    ).toEqual([{ durationMs: 10_000 }]);
+  });
+
+  test('sounds only after the recorder has stopped', async () => {
+    const { audioRecorder } = driver.phone;
+    const stopRecorder = audioRecorder.stop.bind(audioRecorder);
+    jest.spyOn(audioRecorder, 'stop').mockImplementation(async () => {
+      await new Promise(resolve => setTimeout(resolve, 200));
+      return stopRecorder();
+    });
+    await driver.advanceTime(10_199);
+    expect(countSounds(driver.phone).inApp).toBe(0);
+    await driver.advanceTime(1);
+    expect(countSounds(driver.phone).inApp).toBe(1);
+  });
 });
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,7 +1,5 @@
 import type { SqlDriver } from '../../adapters/sqlDriver';
-
-/** Each editor has at most one draft. */
-export type DraftKey = 'board' | 'item' | 'profile';
+import type { DraftKey } from '../../domain/drafts';
 
 export interface DraftRepository {
   findJson(draftKey: DraftKey): Promise<string | null>;

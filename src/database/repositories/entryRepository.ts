@@ -23,7 +23,6 @@ export interface EntryRepository {
     cursor: EntryCursor | null,
     limit: number,
   ): Promise<FeelingEntry[]>;
-  countByProfile(profileId: string): Promise<number>;
   countMatches(filter: HistoryFilter): Promise<number>;
   /** One count for each of `ranges`, in their order. */
   countPerRange(
@@ -129,8 +128,6 @@ export function createEntryRepository(driver: SqlDriver): EntryRepository {
             limit,
           ]);
     },
-
-    countByProfile: profileId => countMatches({ profileId, boardId: null }),
 
     countMatches,
 

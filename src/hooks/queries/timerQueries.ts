@@ -39,6 +39,18 @@ export function useAlertPermissions(): UseQueryResult<AlertPermissions> {
   return query;
 }
 
+/**
+ * Returns a function that shows the permission dialog if it is unanswered. Call
+ * it when an adult adds a timer, so that the child does not meet it at Start.
+ */
+export function useRequestAlertPermission(): () => void {
+  const { alerts } = useServices().timers;
+  return useMutation({
+    mutationFn: alerts.requestPermission,
+    meta: { invalidates: [PERMISSIONS_KEY] },
+  }).mutate;
+}
+
 /** Shows the permission dialog if it is still unanswered, or else the system setting. */
 export function useEnableAlertPermission(): UseMutationResult<
   void,
@@ -69,7 +81,7 @@ export function useTestAlert(): UseMutationResult<boolean, Error, void> {
   const { t } = useTranslation();
   const { alerts } = useServices().timers;
   return useMutation({
-    mutationFn: alerts.scheduleTestAlert,
+    mutationFn: alerts.runTestAlert,
     meta: {
       invalidates: [PERMISSIONS_KEY],
       errorMessage: t('timerSound.testFailed'),

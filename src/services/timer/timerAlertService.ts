@@ -3,13 +3,20 @@ import { getTimerSoundAsset } from '../../assets/timerSounds';
 import { getStockAudioId } from '../../domain/stockIds';
 import type { MediaSource, TimerSound, WaitTimer } from '../../domain/types';
 import { i18n } from '../../i18n';
-import { logError } from '../../utils/logError';
-import type { Playback } from '../audioService';
+import { logError, runDetached } from '../../utils/logError';
+import type { AudioService, Playback } from '../audioService';
+import type { CaptureService } from '../captureService';
 import type { CoreServices } from '../coreServices';
-import { getSoundContent } from './notificationContent';
+import {
+  getSoundContent,
+  readNotificationContent,
+} from './notificationContent';
 
 export const TEST_ALERT_DELAY_SECONDS = 5;
 const TEST_ALERT_ID = 'test-alert';
+/** Has no timer prefix, because `reconcile` cancels the unused ids that have one. */
+const FAILED_SOUND_ALERT_ID = 'failed-sound-alert';
+const FAILED_SOUND_ALERT_DELAY_MS = 1000;
 const TIMES_UP_AUDIO_ID = getStockAudioId('prompt_times_up');
 
 /** The sound at zero, and the permissions that its notification needs. */
@@ -19,12 +26,18 @@ export interface TimerAlertService {
   requestPermission(): Promise<void>;
   /** The ids among `timers` that the system has already played. Never rejects. */
   findSoundedIds(timers: readonly WaitTimer[]): Promise<string[]>;
-  /** One sound for all of `timers`, then the voice if one is the current child's. */
+  /**
+   * One sound for all of `timers`, then the voice if one is the current child's.
+   * Stops a recording first. If the sound fails, a notification replaces it.
+   */
   playFinishAlert(timers: readonly WaitTimer[]): Promise<void>;
   previewSound(sound: TimerSound): Playback;
   stopFinishAlert(): void;
-  /** False when notifications are not granted. */
-  scheduleTestAlert(): Promise<boolean>;
+  /**
+   * Plays the in-app sound (media volume), then schedules a notification
+   * (notification volume). False when notifications are not granted.
+   */
+  runTestAlert(): Promise<boolean>;
 }
 
 function getSoundSources(sound: TimerSound): MediaSource[] {
@@ -32,15 +45,19 @@ function getSoundSources(sound: TimerSound): MediaSource[] {
   return asset === null ? [] : [{ kind: 'bundled', asset }];
 }
 
-export function createTimerAlertService({
-  adapters: { clock, device, notificationScheduler: scheduler },
-  audio,
-  database,
-  media,
-  settings,
-  systemUi,
-}: CoreServices): TimerAlertService {
+export function createTimerAlertService(
+  {
+    adapters: { clock, device, notificationScheduler: scheduler },
+    audio,
+    database,
+    media,
+    settings,
+    systemUi,
+  }: CoreServices,
+  capture: CaptureService,
+): TimerAlertService {
   let finishPlayback: Playback | null = null;
+  let hasFailedSoundAlert = false;
 
   async function getSound(): Promise<TimerSound> {
     return (await settings.getSettings()).timerSound;
@@ -81,9 +98,21 @@ export function createTimerAlertService({
   }
 
   /** Vibrates with every sound, as the notification does. */
-  function playAlert(sources: readonly MediaSource[]): Playback {
+  const playAlert: AudioService['playAlert'] = (sources, onError) => {
     device.vibrate();
-    return audio.playAlert(sources);
+    return audio.playAlert(sources, onError);
+  };
+
+  async function scheduleFailedSoundAlert(timer: WaitTimer): Promise<void> {
+    hasFailedSoundAlert = true;
+    const content = await database.read(repositories =>
+      readNotificationContent(repositories, timer),
+    );
+    await scheduler.schedule({
+      ...content,
+      id: FAILED_SOUND_ALERT_ID,
+      timestamp: clock.getTime() + FAILED_SOUND_ALERT_DELAY_MS,
+    });
   }
 
   return {
@@ -108,25 +137,49 @@ export function createTimerAlertService({
     },
 
     async playFinishAlert(timers) {
+      // Playback cuts the microphone on iOS, and is recorded on Android.
+      await capture.stopRecording();
+      const [firstTimer] = timers;
       const sound = await getSound();
       const hasVoice = sound !== 'vibrate' && (await shouldSpeak(timers));
       const voice = hasVoice
         ? media.getSource('audio', TIMES_UP_AUDIO_ID)
         : null;
-      finishPlayback = playAlert(getSoundSources(sound).concat(voice ?? []));
+      finishPlayback = playAlert(
+        getSoundSources(sound).concat(voice ?? []),
+        failedSource => {
+          if (failedSource !== voice && firstTimer) {
+            runDetached(
+              'scheduleFailedSoundAlert',
+              scheduleFailedSoundAlert(firstTimer),
+            );
+          }
+        },
+      );
     },
 
     previewSound: sound => playAlert(getSoundSources(sound)),
 
-    stopFinishAlert: () => finishPlayback?.stop(),
+    stopFinishAlert() {
+      finishPlayback?.stop();
+      if (hasFailedSoundAlert) {
+        hasFailedSoundAlert = false;
+        runDetached(
+          'NotificationScheduler.cancel',
+          scheduler.cancel(FAILED_SOUND_ALERT_ID),
+        );
+      }
+    },
 
-    async scheduleTestAlert() {
+    async runTestAlert() {
       await requestPermission();
+      const sound = await getSound();
+      playAlert(getSoundSources(sound));
       if (!(await areNotificationsGranted())) {
         return false;
       }
       await scheduler.schedule({
-        ...getSoundContent(await getSound()),
+        ...getSoundContent(sound),
         id: TEST_ALERT_ID,
         timestamp: clock.getTime() + TEST_ALERT_DELAY_SECONDS * 1000,
         title: i18n.t('timerSound.testTitle'),

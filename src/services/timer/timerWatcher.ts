@@ -2,7 +2,7 @@ import type { Adapters } from '../../adapters';
 import type { Unsubscribe, WaitTimer } from '../../domain/types';
 import {
   correctClockChange,
-  HANDOVER_MS,
+  FOREGROUND_ALERT_LEAD_MS,
   isRunning,
   type RunningTimer,
 } from '../../domain/waitTimer';
@@ -19,20 +19,23 @@ interface WatcherOptions {
 
 function getCheckDelayMs({ endsAt }: RunningTimer, now: number): number {
   const remainingMs = endsAt - now;
-  if (remainingMs > HANDOVER_MS) {
-    return Math.min(remainingMs - HANDOVER_MS, CLOCK_POLL_MS);
+  if (remainingMs > FOREGROUND_ALERT_LEAD_MS) {
+    return Math.min(remainingMs - FOREGROUND_ALERT_LEAD_MS, CLOCK_POLL_MS);
   }
   return remainingMs > 0 ? Math.min(remainingMs, CLOCK_POLL_MS) : DUE_RETRY_MS;
 }
 
 function needsReconciling(timer: RunningTimer, now: number): boolean {
   return (
-    timer.endsAt - now <= HANDOVER_MS ||
+    timer.endsAt - now <= FOREGROUND_ALERT_LEAD_MS ||
     correctClockChange(timer, now) !== timer
   );
 }
 
-/** In the foreground, calls `reconcile` at the handover, at zero and after a clock change. */
+/**
+ * In the foreground, calls `reconcile` `FOREGROUND_ALERT_LEAD_MS` before zero,
+ * at zero and after a clock change.
+ */
 export function watchTimers(
   { appLifecycle, clock }: Adapters,
   { getTimers, subscribeToTimers, reconcile }: WatcherOptions,
