@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 
 const AUTOSAVE_DELAY_MS = 400;
 
-/** Stores the drafts shortly after each change, and at once on background or when one closes. */
+/** Stores the drafts shortly after each change, and at once in the background or when one closes. */
 export function useDraftAutosave(): void {
   const { adapters, media } = useServices();
   const persistDrafts = usePersistDrafts();
@@ -27,6 +27,9 @@ export function useDraftAutosave(): void {
         if (hasDraftClosed) {
           await flushDrafts();
           await media.sweepUnreferenced();
+        } else if (adapters.appLifecycle.getState() === 'background') {
+          // Android runs no timeout in the background.
+          await flushDrafts();
         } else {
           timeout ??= setTimeout(flushDrafts, AUTOSAVE_DELAY_MS);
         }

@@ -5,14 +5,14 @@ import { ROLE_CATEGORIES } from '../domain/itemDraft';
 import type { ItemRole } from '../domain/types';
 import { startItemDraft } from '../store/draftStore';
 import { createId } from '../utils/createId';
-import { useCurrentProfile } from './queries/profileQueries';
+import { useLibraryProfileId } from './useLibraryProfileId';
 
 /** Returns a function that opens the Item Editor on an item of the board draft; without `id`, on a new one. */
 export function useOpenBoardItemEditor(): (
   item: Partial<DraftItem> & { role: ItemRole },
 ) => void {
   const navigation = useNavigation();
-  const profileId = useCurrentProfile().id;
+  const profileId = useLibraryProfileId();
   return useCallback(
     ({ id, role, ...content }) => {
       startItemDraft(

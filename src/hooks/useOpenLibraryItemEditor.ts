@@ -4,7 +4,7 @@ import { BLANK_ITEM_VALUES } from '../domain/itemDraft';
 import type { ItemCategory, LibraryItem } from '../domain/types';
 import { startItemDraft } from '../store/draftStore';
 import { createId } from '../utils/createId';
-import { useCurrentProfile } from './queries/profileQueries';
+import { useLibraryProfileId } from './useLibraryProfileId';
 
 interface NewLibraryItem {
   label: string;
@@ -18,7 +18,7 @@ export function useOpenLibraryItemEditor(): (
   source: LibraryItem | NewLibraryItem,
 ) => void {
   const navigation = useNavigation();
-  const profileId = useCurrentProfile().id;
+  const profileId = useLibraryProfileId();
   return useCallback(
     source => {
       const {

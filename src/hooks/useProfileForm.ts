@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -12,7 +12,8 @@ import type {
 import { requestConfirmation } from '../store/confirmationStore';
 import {
   changeProfileDraft,
-  useProfileDraftStore,
+  clearProfileDraft,
+  useProfileDraft,
 } from '../store/profileDraftStore';
 import { getNameError } from '../utils/getNameError';
 import { getProfileName } from '../utils/getProfileName';
@@ -46,27 +47,32 @@ const NEW_PROFILE: Omit<ProfileOptions, 'imageId'> = {
 export function useProfileForm(profileId: string | null): ProfileForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const routeKey = useRoute().key;
   const services = useServices();
   const profiles = useProfiles();
-  const saving = useSaveProfile(profileId);
-  const deletion = useDeleteProfile();
-  const counting = useMutation({
+  const saveMutation = useSaveProfile(profileId);
+  const deleteMutation = useDeleteProfile();
+  const countMutation = useMutation({
     mutationFn: (id: string) => services.profiles.countContents(id),
   });
-  const changes = useProfileDraftStore(draft =>
-    draft.routeKey === routeKey ? draft.changes : null,
-  );
+  const changes = useProfileDraft(profileId);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const allowLeaving = useDiscardPrompt(changes !== null, () =>
-    runDetached('discardProfileDraft', services.profiles.discardProfileDraft()),
-  );
+  const allowLeaving = useDiscardPrompt(changes !== undefined, () => {
+    clearProfileDraft(profileId);
+    runDetached(
+      'discardProfileDraft',
+      services.profiles.discardProfileDraft(profileId),
+    );
+  });
 
   const storedProfile = profiles.find(profile => profile.id === profileId);
   const [initialValues] = useState(
     storedProfile ?? { ...NEW_PROFILE, imageId: findUnusedAvatarId(profiles) },
   );
-  const values = { ...initialValues, ...changes };
+  const isSaving = saveMutation.isPending || saveMutation.isSuccess;
+  // Saving clears the draft while the screen is still visible.
+  const values = isSaving
+    ? saveMutation.variables
+    : { ...initialValues, ...changes };
   const name = values.name.trim();
   // The default child may stay unnamed, so that comfort settings need no typing.
   const isNameOptional = storedProfile?.name === '';
@@ -74,7 +80,6 @@ export function useProfileForm(profileId: string | null): ProfileForm {
     isNameOptional && name === ''
       ? null
       : getNameError(name, MAX_PROFILE_NAME_LENGTH);
-  const isSaving = saving.isPending || saving.isSuccess;
 
   function leaveScreen(): void {
     allowLeaving();
@@ -96,7 +101,7 @@ export function useProfileForm(profileId: string | null): ProfileForm {
       }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-      onConfirm: () => deletion.mutate(id, { onSuccess: leaveScreen }),
+      onConfirm: () => deleteMutation.mutate(id, { onSuccess: leaveScreen }),
     });
   }
 
@@ -105,16 +110,16 @@ export function useProfileForm(profileId: string | null): ProfileForm {
     nameError: hasTriedToSave ? nameError : null,
     isSaving,
     canDelete: storedProfile !== undefined && profiles.length > 1,
-    changeValues: newChanges => changeProfileDraft(routeKey, newChanges),
+    changeValues: newChanges => changeProfileDraft(profileId, newChanges),
     saveProfile() {
       setHasTriedToSave(true);
       if (nameError === null) {
-        saving.mutate({ ...values, name }, { onSuccess: leaveScreen });
+        saveMutation.mutate({ ...values, name }, { onSuccess: leaveScreen });
       }
     },
     requestDeletion() {
       if (storedProfile) {
-        counting.mutate(storedProfile.id, { onSuccess: confirmDeletion });
+        countMutation.mutate(storedProfile.id, { onSuccess: confirmDeletion });
       }
     },
   };

@@ -12,6 +12,7 @@ import { ListRow } from '../components/ListRow';
 import { PictureField } from '../components/PictureField';
 import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';
+import { getProfileDraftKey } from '../domain/drafts';
 import { MAX_PROFILE_NAME_LENGTH } from '../domain/limits';
 import { useProfileForm } from '../hooks/useProfileForm';
 import type { RootScreenProps } from '../navigation/routes';
@@ -48,7 +49,7 @@ export function ProfileEditorScreen({
           onChange={imageId => changeValues({ imageId })}
         />
         <PictureField
-          draftKey="profile"
+          draftKey={getProfileDraftKey(profileId)}
           onChange={imageId => changeValues({ imageId })}
         />
       </Section>

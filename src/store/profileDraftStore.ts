@@ -1,24 +1,31 @@
 import { create } from 'zustand';
+import { type DraftKey, getProfileDraftKey } from '../domain/drafts';
 import type { ProfileOptions } from '../services/profileService';
 
-interface ProfileDraft {
-  /** The route that the changes belong to; another visit starts without them. */
-  routeKey: string | null;
-  changes: Partial<ProfileOptions>;
+type ProfileChanges = Partial<ProfileOptions>;
+
+/** Holds each child's unsaved changes, because the lock can close the editor. */
+const useProfileDraftStore = create<Partial<Record<DraftKey, ProfileChanges>>>(
+  () => ({}),
+);
+
+/** Undefined while nothing has been changed. */
+export function useProfileDraft(
+  profileId: string | null,
+): ProfileChanges | undefined {
+  return useProfileDraftStore(drafts => drafts[getProfileDraftKey(profileId)]);
 }
 
-/** Holds a child's unsaved changes while the lock hides the editor. */
-export const useProfileDraftStore = create<ProfileDraft>(() => ({
-  routeKey: null,
-  changes: {},
-}));
-
 export function changeProfileDraft(
-  routeKey: string,
-  changes: Partial<ProfileOptions>,
+  profileId: string | null,
+  changes: ProfileChanges,
 ): void {
-  useProfileDraftStore.setState(draft => ({
-    routeKey,
-    changes: { ...(draft.routeKey === routeKey && draft.changes), ...changes },
+  const draftKey = getProfileDraftKey(profileId);
+  useProfileDraftStore.setState(drafts => ({
+    [draftKey]: { ...drafts[draftKey], ...changes },
   }));
+}
+
+export function clearProfileDraft(profileId: string | null): void {
+  useProfileDraftStore.setState({ [getProfileDraftKey(profileId)]: undefined });
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderPlayer } from '../support/boards';
 import { buildSchedule } from '../support/boardTemplates';
 import { renderApp } from '../support/renderApp';
+import { settle } from '../support/settle';
 import {
   pressButton,
   pressButtons,
@@ -50,6 +51,26 @@ describe('photos', () => {
       expect(listAllFiles(app)).toEqual([`/data/media/${imageId}`]);
     },
   );
+
+  test('Save waits for a photo that is still being processed', async () => {
+    const app = await openItemEditor();
+    const pickImage = app.phone.imagePicker.pickImage.bind(
+      app.phone.imagePicker,
+    );
+    let finishProcessing;
+    jest
+      .spyOn(app.phone.imagePicker, 'pickImage')
+      .mockImplementation(async origin => {
+        const result = await pickImage(origin);
+        await new Promise(resolve => (finishProcessing = resolve));
+        return result;
+      });
+
+    await pressButtons('Gallery', 'Save');
+    await settle(finishProcessing);
+
+    expect((await saveItem(app)).imageId).toMatch(/\.jpg$/);
+  });
 
   test('cancelling the camera changes nothing', async () => {
     const app = await openItemEditor();
@@ -146,6 +167,15 @@ describe('recordings', () => {
     await app.backgroundApp();
     expect(app.phone.audioRecorder.isRecording).toBe(false);
     await app.resumeApp();
+
+    expect((await saveItem(app)).audioId).toMatch(/\.m4a$/);
+  });
+
+  test('a recording that stopped in the background survives the end of the process', async () => {
+    const app = await recordFor(2000);
+
+    await app.backgroundApp();
+    await app.restartApp();
 
     expect((await saveItem(app)).audioId).toMatch(/\.m4a$/);
   });

@@ -6,8 +6,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecordingProgress } from '../../adapters/audioRecorder';
 import { getStockContent } from '../../assets/stock/stockContent';
-import type { DraftKey } from '../../database/repositories/draftRepository';
+import type { DraftKey } from '../../domain/drafts';
 import { getStockAudioId, getStockKey } from '../../domain/stockIds';
+import { CAPTURE_MUTATION_KEY } from '../../hooks/queries/queryKeys';
 import { useServices } from '../../hooks/useServices';
 import type { RecordingControls } from '../../services/captureService';
 import { Button } from '../Button';
@@ -41,7 +42,8 @@ export function AudioField({
   const [isStockPickerOpen, setIsStockPickerOpen] = useState(false);
   const [controls, setControls] = useState<RecordingControls | null>(null);
   const [progress, setProgress] = useState(NO_PROGRESS);
-  const recording = useMutation({
+  const recordingMutation = useMutation({
+    mutationKey: CAPTURE_MUTATION_KEY,
     mutationFn: () =>
       capture.recordVoice(draftKey, {
         onStart: setControls,
@@ -66,8 +68,8 @@ export function AudioField({
     offeredStockKey === null ? '' : getStockContent(offeredStockKey).label;
 
   function startRecording(): void {
-    if (!recording.isPending) {
-      recording.mutate();
+    if (!recordingMutation.isPending) {
+      recordingMutation.mutate();
     }
   }
 
@@ -123,7 +125,7 @@ export function AudioField({
           onPress={() => setIsStockPickerOpen(true)}
         />
       )}
-      {recording.data?.status === 'denied' && (
+      {recordingMutation.data?.status === 'denied' && (
         <PermissionBanner name="microphone" />
       )}
       {controls && <RecordingDialog progress={progress} controls={controls} />}

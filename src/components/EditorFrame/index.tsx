@@ -1,5 +1,7 @@
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CAPTURE_MUTATION_KEY } from '../../hooks/queries/queryKeys';
 import { useLayout } from '../../hooks/useLayout';
 import { AppBar } from '../AppBar';
 import { Button } from '../Button';
@@ -25,11 +27,13 @@ export function EditorFrame({
 }: EditorFrameProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useLayout();
+  // A photo or recording joins the draft only once it is stored.
+  const isCapturing = useIsMutating({ mutationKey: CAPTURE_MUTATION_KEY }) > 0;
   const saveButton = (
     <Button
       label={t('common.save')}
       size={isShort ? 'compact' : 'regular'}
-      isBusy={isSaving}
+      isBusy={isSaving || isCapturing}
       onPress={onSave}
     />
   );

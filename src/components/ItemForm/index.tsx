@@ -55,7 +55,7 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
   const labelInput = useRef<TextInput>(null);
   const persistDrafts = usePersistDrafts();
   const exitEditor = useDraftExit(hasChanges(draft), closeItemDraft);
-  const saveLibraryItem = useSaveLibraryItem(savedDraft => {
+  const saveMutation = useSaveLibraryItem(savedDraft => {
     finishEditing(savedDraft);
     showToast(t('itemEditor.saved'));
   });
@@ -81,7 +81,7 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
       scrollView.current?.scrollTo({ y: 0 });
       labelInput.current?.focus();
     } else if (values.isSavedToLibrary) {
-      saveLibraryItem.mutate(draft);
+      saveMutation.mutate(draft);
     } else {
       finishEditing(draft);
     }
@@ -92,7 +92,7 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
       title={t(
         `itemEditor.${draft.isNew ? 'newTitles' : 'editTitles'}.${kind}`,
       )}
-      isSaving={saveLibraryItem.isPending}
+      isSaving={saveMutation.isPending}
       onBack={onBack}
       onSave={submitForm}
     >

@@ -8,8 +8,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ImageOrigin } from '../../adapters/imagePicker';
-import type { DraftKey } from '../../database/repositories/draftRepository';
+import type { DraftKey } from '../../domain/drafts';
 import { getStockImageId } from '../../domain/stockIds';
+import { CAPTURE_MUTATION_KEY } from '../../hooks/queries/queryKeys';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
@@ -38,7 +39,8 @@ export function PictureField({
   const { colors } = useTheme();
   const { capture } = useServices();
   const [isStockPickerOpen, setIsStockPickerOpen] = useState(false);
-  const photo = useMutation({
+  const photoMutation = useMutation({
+    mutationKey: CAPTURE_MUTATION_KEY,
     async mutationFn(origin: ImageOrigin) {
       await onBeforeCapture?.();
       return capture.pickPhoto(draftKey, origin);
@@ -56,7 +58,7 @@ export function PictureField({
       <Touchable
         role="button"
         label={label}
-        disabled={photo.isPending}
+        disabled={photoMutation.isPending}
         onPress={onPress}
         style={styles.source}
       >
@@ -75,18 +77,20 @@ export function PictureField({
           setIsStockPickerOpen(true),
         )}
         {renderSource(t('capture.camera'), Camera, () =>
-          photo.mutate('camera'),
+          photoMutation.mutate('camera'),
         )}
         {renderSource(t('capture.gallery'), ImageIcon, () =>
-          photo.mutate('gallery'),
+          photoMutation.mutate('gallery'),
         )}
       </View>
-      {photo.data?.status === 'denied' && (
+      {photoMutation.data?.status === 'denied' && (
         <PermissionBanner
-          name={photo.variables === 'camera' ? 'camera' : 'photoLibrary'}
+          name={
+            photoMutation.variables === 'camera' ? 'camera' : 'photoLibrary'
+          }
         />
       )}
-      {photo.data?.status === 'unavailable' && (
+      {photoMutation.data?.status === 'unavailable' && (
         <Banner icon={CameraOff} message={t('capture.noCamera')} />
       )}
       {isStockPickerOpen && (

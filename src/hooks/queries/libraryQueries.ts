@@ -5,14 +5,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { LibraryItem } from '../../domain/types';
+import { useLibraryProfileId } from '../useLibraryProfileId';
 import { useServices } from '../useServices';
-import { useCurrentProfile } from './profileQueries';
 import { libraryKeys } from './queryKeys';
 
-/** The own items that the current child may use. */
+/** The own items that the child of `useLibraryProfileId` may use. */
 export function useLibraryItems(): UseQueryResult<LibraryItem[]> {
   const { library } = useServices();
-  const profileId = useCurrentProfile().id;
+  const profileId = useLibraryProfileId();
   return useQuery({
     queryKey: [...libraryKeys.all, profileId],
     queryFn: () => library.listItems(profileId),

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type { ChildProfile } from '../../domain/types';
 import type { ProfileOptions } from '../../services/profileService';
+import { clearProfileDraft } from '../../store/profileDraftStore';
 import { useServices } from '../useServices';
 import { ALL_QUERIES, profileKeys } from './queryKeys';
 import { useSettings } from './settingsQueries';
@@ -36,6 +37,7 @@ export function useSaveProfile(
   const { profiles } = useServices();
   return useMutation({
     mutationFn: options => profiles.saveProfile(profileId, options),
+    onSuccess: () => clearProfileDraft(profileId),
     meta: { invalidates: [profileKeys.all] },
   });
 }
@@ -44,6 +46,7 @@ export function useDeleteProfile(): UseMutationResult<void, Error, string> {
   const { profiles } = useServices();
   return useMutation({
     mutationFn: profileId => profiles.deleteProfile(profileId),
+    onSuccess: (_result, profileId) => clearProfileDraft(profileId),
     meta: { invalidates: [ALL_QUERIES] },
   });
 }

@@ -15,3 +15,6 @@ export const historyKeys = { all: ['history'] as const };
 export const libraryKeys = { all: ['library'] as const };
 export const profileKeys = { all: ['profiles'] as const };
 export const settingsKeys = { all: ['settings'] as const };
+
+/** Marks the mutations that take a photo or a recording for a draft. */
+export const CAPTURE_MUTATION_KEY = ['capture'] as const;
