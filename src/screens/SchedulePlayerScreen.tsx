@@ -1,4 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Celebration } from '../components/Celebration';
 import { DonePanel } from '../components/DonePanel';
@@ -9,11 +15,13 @@ import { ToDoPanel } from '../components/ToDoPanel';
 import { filterByRole } from '../domain/boardTemplate';
 import {
   findReward,
+  getRoutineDayStart,
   getScheduleView,
   isStepFinished,
 } from '../domain/schedule';
 import { getStockAudioId } from '../domain/stockIds';
 import type { BoardWithItems } from '../domain/types';
+import { useDailyResetPolling } from '../hooks/useDailyResetPolling';
 import { useLayout } from '../hooks/useLayout';
 import { useScheduleActions } from '../hooks/useScheduleActions';
 import { useVoice } from '../hooks/useVoice';
@@ -25,6 +33,11 @@ export function SchedulePlayerScreen({
   const { isWide } = useLayout();
   const speak = useVoice();
   const actions = useScheduleActions(board.id, speak);
+  const isResetDaily = board.resetPolicy === 'daily';
+  const dayStart = isResetDaily
+    ? getRoutineDayStart(board.lastResetAt ?? 0)
+    : null;
+  useDailyResetPolling(isResetDaily);
 
   const steps = filterByRole(items, 'step');
   const rewards = filterByRole(items, 'choice');
@@ -55,19 +68,33 @@ export function SchedulePlayerScreen({
     }
   });
   const spokenStepId = useRef(currentStep?.id);
+  const spokenDayStart = useRef(dayStart);
   useEffect(() => {
-    if (spokenStepId.current !== currentStep?.id) {
-      spokenStepId.current = currentStep?.id;
+    // A daily reset can come at night, so it is silent.
+    const isSameDay = spokenDayStart.current === dayStart;
+    if (isSameDay && spokenStepId.current !== currentStep?.id) {
       speakProgress();
     }
-  }, [currentStep?.id]);
+    spokenStepId.current = currentStep?.id;
+    spokenDayStart.current = dayStart;
+  }, [currentStep?.id, dayStart]);
+
+  // The picker's effects run before the one above, so they too are silent on a daily reset.
+  const speakInPicker = useCallback<typeof speak>(
+    (...audioIds) => {
+      if (spokenDayStart.current === dayStart) {
+        speak(...audioIds);
+      }
+    },
+    [dayStart, speak],
+  );
 
   if (rewards.length > 0 && !reward) {
     return (
       <RewardPicker
         title={board.name}
         rewards={rewards}
-        speak={speak}
+        speak={speakInPicker}
         onChoose={actions.chooseReward}
       />
     );
@@ -75,7 +102,11 @@ export function SchedulePlayerScreen({
   return (
     <PlayerFrame title={board.name}>
       <View style={[styles.fill, isWide && styles.sideBySide]}>
-        <View style={styles.main}>
+        <View
+          style={
+            board.visibleStepCount === 2 ? styles.firstThenMain : styles.main
+          }
+        >
           <StepProgressBar steps={steps} />
           {currentStep ? (
             <ToDoPanel
@@ -104,4 +135,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   main: { flex: 3 },
+  firstThenMain: { flex: 5 },
 });

@@ -7,6 +7,9 @@ import {
 import type { CoreServices } from './coreServices';
 import type { TimerService } from './timerService';
 
+/** A `lastResetAt` further ahead than this came from a wrong clock, and is ignored. */
+const MAX_CLOCK_CORRECTION_MS = 24 * 60 * 60 * 1000;
+
 export interface ScheduleService {
   /** Also cancels the step's timer. */
   setStepProgress(stepId: string, progress: StepProgress): Promise<void>;
@@ -56,6 +59,7 @@ export function createScheduleService(
       const resetCount = await database.write(async repositories => {
         const dueBoards = await repositories.boards.listDueForReset(
           getRoutineDayStart(now),
+          now + MAX_CLOCK_CORRECTION_MS,
         );
         // A step timer that is counting down across 03:00 must still sound.
         const runningBoardIds = (await repositories.timers.listAll())

@@ -12,8 +12,8 @@ export interface BoardRepository {
     offset: number,
     limit: number,
   ): Promise<BoardSummary[]>;
-  /** Boards with a daily reset whose last one is before `dayStart`. */
-  listDueForReset(dayStart: number): Promise<Board[]>;
+  /** Boards with a daily reset whose last one is before `dayStart` or after `latestResetAt`. */
+  listDueForReset(dayStart: number, latestResetAt: number): Promise<Board[]>;
   getNextSortIndex(profileId: string): Promise<number>;
   insert(boards: readonly Board[]): Promise<void>;
   update(id: string, changes: Partial<Board>): Promise<void>;
@@ -71,10 +71,10 @@ export function createBoardRepository(driver: SqlDriver): BoardRepository {
       ]);
       return rows as BoardSummary[];
     },
-    listDueForReset: dayStart =>
+    listDueForReset: (dayStart, latestResetAt) =>
       table.select(
-        "WHERE resetPolicy = 'daily' AND (lastResetAt < ? OR lastResetAt IS NULL)",
-        [dayStart],
+        "WHERE resetPolicy = 'daily' AND (lastResetAt NOT BETWEEN ? AND ? OR lastResetAt IS NULL)",
+        [dayStart, latestResetAt],
       ),
     async getNextSortIndex(profileId) {
       const [lastBoard] = await table.select(

@@ -1,0 +1,60 @@
+import { finishSteps, getStepLabels } from '../support/boards';
+import {
+  buildSchedule,
+  buildStockItems,
+  STEP_KEYS,
+} from '../support/boardTemplates';
+import { renderApp } from '../support/renderApp';
+import { pressButton, pressButtons, queryButton } from '../support/userActions';
+
+const TWO_MINUTES_MS = 120_000;
+
+/** Opens a daily board at 02:59. */
+async function renderBeforeReset(items = buildStockItems('step', STEP_KEYS)) {
+  const app = await renderApp({
+    now: new Date(2027, 2, 10, 2, 59).getTime(),
+    seed: (services, { profileId }) =>
+      services.boards.createBoard(
+        profileId,
+        buildSchedule({ resetPolicy: 'daily' }, items),
+      ),
+  });
+  await pressButton('Morning');
+  return app;
+}
+
+test('a board that stays open is reset after 03:00', async () => {
+  const app = await renderBeforeReset();
+  await finishSteps(app, 'Wake up');
+
+  await app.advanceTime(TWO_MINUTES_MS);
+
+  expect(getStepLabels('to-do')).toEqual([
+    'Wake up',
+    'Breakfast',
+    'Brush teeth',
+  ]);
+});
+
+test('the reset does not speak the first step', async () => {
+  const app = await renderBeforeReset();
+  await finishSteps(app, 'Wake up');
+
+  await app.advanceTime(TWO_MINUTES_MS);
+
+  expect(app.phone.audioPlayer.playedNames).not.toContain('wake_up.m4a');
+});
+
+test('the reset does not ask for a reward aloud', async () => {
+  const app = await renderBeforeReset([
+    ...buildStockItems('step', STEP_KEYS),
+    ...buildStockItems('choice', ['read', 'draw']),
+  ]);
+  await pressButtons('Read', "Let's go");
+  const playedCount = app.phone.audioPlayer.playedNames.length;
+
+  await app.advanceTime(TWO_MINUTES_MS);
+
+  expect(queryButton('Draw')).toBeOnTheScreen();
+  expect(app.phone.audioPlayer.playedNames).toHaveLength(playedCount);
+});
