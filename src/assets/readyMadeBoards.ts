@@ -1,9 +1,10 @@
-import type { BoardTemplate } from '../domain/boardTemplate';
+import { type BoardTemplate, filterByRole } from '../domain/boardTemplate';
 import { DEFAULT_WAIT_SECONDS } from '../domain/duration';
 import { getStockAudioId, getStockImageId } from '../domain/stockIds';
 import type {
   BoardOptions,
   BoardType,
+  BoardWithItems,
   ItemOptions,
   ItemRole,
   SizeLevels,
@@ -31,6 +32,17 @@ export function getDefaultSizeItems(sizeLevels: SizeLevels): ItemOptions[] {
     audioId: getStockAudioId(`size_${sizeName}`),
     durationSeconds: null,
   }));
+}
+
+/** An imported board can have any number of size items; the defaults then apply. */
+export function getSizeItems({
+  board: { sizeLevels },
+  items,
+}: BoardWithItems): ItemOptions[] {
+  const ownItems = filterByRole(items, 'size');
+  return ownItems.length === sizeLevels
+    ? ownItems
+    : getDefaultSizeItems(sizeLevels);
 }
 
 function createItems(

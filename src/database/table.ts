@@ -1,4 +1,5 @@
 import type { SqlDriver, SqlRow, SqlValue } from '../adapters/sqlDriver';
+import { splitIntoChunks } from '../domain/chunks';
 
 type FieldValue = SqlValue | boolean;
 type ColumnTypes<Entity> = {
@@ -9,7 +10,7 @@ type ColumnTypes<Entity> = {
 const ROWS_PER_INSERT = 200;
 
 /** Each `clause` is SQL that follows the table name, with `?` placeholders. */
-export interface Table<Entity> {
+interface Table<Entity> {
   select(clause: string, parameters?: SqlValue[]): Promise<Entity[]>;
   insert(entities: readonly Entity[]): Promise<void>;
   update(
@@ -55,8 +56,7 @@ export function createTable<Entity extends Record<keyof Entity, FieldValue>>(
     },
 
     async insert(entities) {
-      for (let start = 0; start < entities.length; start += ROWS_PER_INSERT) {
-        const batch = entities.slice(start, start + ROWS_PER_INSERT);
+      for (const batch of splitIntoChunks(entities, ROWS_PER_INSERT)) {
         const placeholders = batch.map(() => rowPlaceholder).join(', ');
         await driver.execute(
           `INSERT INTO ${tableName} (${columnList}) VALUES ${placeholders}`,

@@ -1,4 +1,6 @@
+import { NO_PROGRESS } from './schedule';
 import type {
+  Board,
   BoardItem,
   BoardOptions,
   BoardType,
@@ -13,11 +15,10 @@ export interface BoardTemplate {
   items: ItemOptions[];
 }
 
-export interface BoardContext {
+interface BoardContext {
   profileId: string;
   sortIndex: number;
   now: number;
-  createId(): string;
 }
 
 export function filterByRole<Item extends { role: ItemRole }>(
@@ -27,31 +28,38 @@ export function filterByRole<Item extends { role: ItemRole }>(
   return items.filter(item => item.role === role);
 }
 
+export function buildBoardRow(
+  options: BoardOptions,
+  id: string,
+  { profileId, sortIndex, now }: BoardContext,
+): Board {
+  return {
+    ...options,
+    id,
+    profileId,
+    sortIndex,
+    createdAt: now,
+    updatedAt: now,
+    lastResetAt: now,
+    rewardItemId: null,
+  };
+}
+
 /** Builds a board with new ids and no progress; `items` keep their order. */
 export function buildBoard(
   { options, items }: BoardTemplate,
-  { profileId, sortIndex, now, createId }: BoardContext,
+  context: BoardContext,
+  createId: () => string,
 ): BoardWithItems {
   const boardId = createId();
   return {
-    board: {
-      ...options,
-      id: boardId,
-      profileId,
-      sortIndex,
-      createdAt: now,
-      updatedAt: now,
-      lastResetAt: now,
-      rewardItemId: null,
-    },
+    board: buildBoardRow(options, boardId, context),
     items: items.map((item, index): BoardItem => ({
       ...item,
       id: createId(),
       boardId,
       position: filterByRole(items.slice(0, index), item.role).length,
-      done: false,
-      doneAt: null,
-      isSkipped: false,
+      ...NO_PROGRESS,
     })),
   };
 }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from './chunks';
 import { searchItems } from './itemSearch';
 import {
   ITEM_CATEGORIES,
@@ -33,24 +34,15 @@ interface LibraryQuery {
   columnCount: number;
 }
 
-function splitIntoRows(
+function createEntryRows(
   entries: readonly LibraryEntry[],
   columnCount: number,
 ): LibraryRow[] {
-  return Array.from(
-    { length: Math.ceil(entries.length / columnCount) },
-    (_row, rowIndex) => {
-      const rowEntries = entries.slice(
-        rowIndex * columnCount,
-        (rowIndex + 1) * columnCount,
-      );
-      return {
-        kind: 'entries',
-        key: `entries-${rowEntries[0]?.id}`,
-        entries: rowEntries,
-      };
-    },
-  );
+  return splitIntoChunks(entries, columnCount).map(rowEntries => ({
+    kind: 'entries',
+    key: `entries-${rowEntries[0]?.id}`,
+    entries: rowEntries,
+  }));
 }
 
 /** A search covers the whole library, whatever `filter` is. Own items come first. */
@@ -69,7 +61,7 @@ export function getLibraryRows({
       ? []
       : [
           { kind: 'heading', key: `heading-${section}`, section },
-          ...splitIntoRows(entries, columnCount),
+          ...createEntryRows(entries, columnCount),
         ];
   }
 
@@ -87,7 +79,7 @@ export function getLibraryRows({
 
   if (searchText.trim() !== '') {
     const ownEntries = ownItems.map(item => ({ ...item, synonyms: [] }));
-    return splitIntoRows(
+    return createEntryRows(
       searchItems([...ownEntries, ...stockEntries], searchText),
       columnCount,
     );

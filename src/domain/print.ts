@@ -1,10 +1,11 @@
+import { splitIntoChunks } from './chunks';
 import { countCharacters } from './text';
 
 export const PRINT_LAYOUTS = ['strip', 'cards'] as const;
 export type PrintLayout = (typeof PRINT_LAYOUTS)[number];
 
 export const PAPER_SIZES = ['a4', 'letter'] as const;
-export type PaperSize = (typeof PAPER_SIZES)[number];
+type PaperSize = (typeof PAPER_SIZES)[number];
 
 export interface PrintOptions {
   layout: PrintLayout;
@@ -88,14 +89,13 @@ export function getDiscSize(fraction: number, pictureSize: number): number {
   return pictureSize * (0.4 + 0.6 * fraction);
 }
 
-function splitIntoRows(
+function createSectionRows(
   { heading, cards }: PrintSection,
   columnCount: number,
 ): PrintRow[] {
-  const rowCount = Math.ceil(cards.length / columnCount);
-  return Array.from({ length: rowCount }, (_row, index) => ({
+  return splitIntoChunks(cards, columnCount).map((rowCards, index) => ({
     heading: index === 0 ? heading : null,
-    cards: cards.slice(index * columnCount, (index + 1) * columnCount),
+    cards: rowCards,
   }));
 }
 
@@ -117,7 +117,7 @@ export function paginateSections(
     rowGap +
     rows.filter(row => row.heading !== null).length * headingHeight;
   const blocks = sections
-    .map(section => splitIntoRows(section, columnCount))
+    .map(section => createSectionRows(section, columnCount))
     .filter(rows => rows.length > 0)
     .flatMap(rows =>
       getHeight(rows) <= availableHeight ? [rows] : rows.map(row => [row]),

@@ -17,6 +17,11 @@ export interface BoardService {
   findBoard(boardId: string): Promise<BoardWithItems | null>;
   /** Returns the new board's id. */
   createBoard(profileId: string, template: BoardTemplate): Promise<string>;
+  /** As `createBoard`, but a name that the child already uses gets a number. */
+  createUniquelyNamedBoard(
+    profileId: string,
+    template: BoardTemplate,
+  ): Promise<string>;
   /** Gives each child a copy with no progress and no history. */
   copyBoard(boardId: string, profileIds: readonly string[]): Promise<void>;
   reorderBoards(boardIds: readonly string[]): Promise<void>;
@@ -42,6 +47,20 @@ export async function requireBoard(
   return content;
 }
 
+/** Returns a function that makes each name unique among the child's boards and its earlier results. */
+export async function createBoardNamer(
+  { boards }: Repositories,
+  profileId: string,
+): Promise<(name: string) => string> {
+  const siblings = await boards.listByProfile(profileId);
+  const usedNames = new Set(siblings.map(sibling => sibling.name));
+  return name => {
+    const uniqueName = getUniqueName(name, usedNames, MAX_BOARD_NAME_LENGTH);
+    usedNames.add(uniqueName);
+    return uniqueName;
+  };
+}
+
 /** Appends a board to the child's Home and returns its id. */
 export async function insertBoard(
   repositories: Repositories,
@@ -50,15 +69,28 @@ export async function insertBoard(
   now: number,
 ): Promise<string> {
   const sortIndex = await repositories.boards.getNextSortIndex(profileId);
-  const { board, items } = buildBoard(template, {
-    profileId,
-    sortIndex,
-    now,
+  const { board, items } = buildBoard(
+    template,
+    { profileId, sortIndex, now },
     createId,
-  });
+  );
   await repositories.boards.insert([board]);
   await repositories.items.insert(items);
   return board.id;
+}
+
+async function insertUniquelyNamedBoard(
+  repositories: Repositories,
+  profileId: string,
+  { options, items }: BoardTemplate,
+  now: number,
+): Promise<string> {
+  const reserveName = await createBoardNamer(repositories, profileId);
+  const template = {
+    options: { ...options, name: reserveName(options.name) },
+    items,
+  };
+  return insertBoard(repositories, profileId, template, now);
 }
 
 export function createBoardService(
@@ -79,19 +111,26 @@ export function createBoardService(
         insertBoard(repositories, profileId, template, clock.getTime()),
       ),
 
+    createUniquelyNamedBoard: (profileId, template) =>
+      database.write(repositories =>
+        insertUniquelyNamedBoard(
+          repositories,
+          profileId,
+          template,
+          clock.getTime(),
+        ),
+      ),
+
     copyBoard: (boardId, profileIds) =>
       database.write(async repositories => {
         const { board, items } = await requireBoard(repositories, boardId);
         for (const profileId of profileIds) {
-          const siblings = await repositories.boards.listByProfile(profileId);
-          const usedNames = new Set(siblings.map(sibling => sibling.name));
-          const name = getUniqueName(
-            board.name,
-            usedNames,
-            MAX_BOARD_NAME_LENGTH,
+          await insertUniquelyNamedBoard(
+            repositories,
+            profileId,
+            { options: board, items },
+            clock.getTime(),
           );
-          const template = { options: { ...board, name }, items };
-          await insertBoard(repositories, profileId, template, clock.getTime());
         }
       }),
 

@@ -4,6 +4,7 @@ import {
   type DraftItem,
   getActiveItems,
 } from '../domain/boardDraft';
+import { buildBoardRow } from '../domain/boardTemplate';
 import { NO_PROGRESS } from '../domain/schedule';
 import {
   type Board,
@@ -89,17 +90,9 @@ export async function writeBoardDraft(
       now,
     );
   } else {
+    const sortIndex = await repositories.boards.getNextSortIndex(profileId);
     await repositories.boards.insert([
-      {
-        ...options,
-        id: boardId,
-        profileId,
-        sortIndex: await repositories.boards.getNextSortIndex(profileId),
-        createdAt: now,
-        updatedAt: now,
-        lastResetAt: now,
-        rewardItemId: null,
-      },
+      buildBoardRow(options, boardId, { profileId, sortIndex, now }),
     ]);
   }
   const items = ITEM_ROLES.flatMap(role =>

@@ -1,4 +1,4 @@
-import { getDefaultSizeItems } from '../assets/readyMadeBoards';
+import { getSizeItems } from '../assets/readyMadeBoards';
 import { filterByRole } from '../domain/boardTemplate';
 import {
   type FeelingCard,
@@ -23,16 +23,11 @@ export const QUESTION_AUDIO_IDS = {
   helper: getStockAudioId('prompt_what_helps'),
 };
 
-export function getFeelingOptions({
-  board: { sizeLevels },
-  items,
-}: BoardWithItems): FeelingOptions {
-  const ownSizeItems = filterByRole(items, 'size');
-  // An imported board can have any number of size items.
-  const sizeItems =
-    ownSizeItems.length === sizeLevels
-      ? ownSizeItems
-      : getDefaultSizeItems(sizeLevels);
+export function getFeelingOptions(content: BoardWithItems): FeelingOptions {
+  const {
+    board: { sizeLevels },
+    items,
+  } = content;
   const noHelperCard = {
     id: NO_HELPER_ID,
     label: i18n.t('feelings.noHelper'),
@@ -41,7 +36,7 @@ export function getFeelingOptions({
   };
   return {
     feeling: filterByRole(items, 'feeling'),
-    size: sizeItems.map(({ label, audioId }, index) => ({
+    size: getSizeItems(content).map(({ label, audioId }, index) => ({
       label,
       audioId,
       size: index + 1,

@@ -1,13 +1,11 @@
 import type { Repositories } from '../../database/repositories';
 import { type ArchiveContent, isBackup } from '../../domain/archive/types';
-import {
-  MAX_BOARD_NAME_LENGTH,
-  MAX_PROFILE_NAME_LENGTH,
-} from '../../domain/limits';
+import { MAX_PROFILE_NAME_LENGTH } from '../../domain/limits';
 import { getUniqueName } from '../../domain/text';
 import type { ChildProfile } from '../../domain/types';
 import { createId } from '../../utils/createId';
 import { getProfileName } from '../../utils/getProfileName';
+import { createBoardNamer } from '../boardService';
 
 function sortBySortIndex<Entity extends { sortIndex: number }>(
   entities: readonly Entity[],
@@ -81,15 +79,15 @@ async function insertBoards(
   profileId: string,
   { boards, feelingEntries }: Pick<ArchiveContent, 'boards' | 'feelingEntries'>,
 ): Promise<void> {
-  const siblings = await repositories.boards.listByProfile(profileId);
-  const usedNames = new Set(siblings.map(sibling => sibling.name));
+  const reserveName = await createBoardNamer(repositories, profileId);
   const firstSortIndex = await repositories.boards.getNextSortIndex(profileId);
   await repositories.boards.insert(
-    sortBySortIndex(boards).map((board, index) => {
-      const name = getUniqueName(board.name, usedNames, MAX_BOARD_NAME_LENGTH);
-      usedNames.add(name);
-      return { ...board, profileId, name, sortIndex: firstSortIndex + index };
-    }),
+    sortBySortIndex(boards).map((board, index) => ({
+      ...board,
+      profileId,
+      name: reserveName(board.name),
+      sortIndex: firstSortIndex + index,
+    })),
   );
 
   const boardIds = new Set(boards.map(board => board.id));

@@ -1,4 +1,4 @@
-import { getDefaultSizeItems } from '../../assets/readyMadeBoards';
+import { getSizeItems } from '../../assets/readyMadeBoards';
 import { filterByRole } from '../../domain/boardTemplate';
 import type { PrintCard, PrintSection } from '../../domain/print';
 import type { BoardWithItems, ItemOptions, ItemRole } from '../../domain/types';
@@ -64,13 +64,10 @@ function getWaitingSections(content: BoardWithItems): PrintSection[] {
 
 function getFeelingsSections(content: BoardWithItems): PrintSection[] {
   const { sizeLevels } = content.board;
-  const sizeItems = filterByRole(content.items, 'size');
-  const sizeCards = getDefaultSizeItems(sizeLevels).map(
-    (defaultItem, index) => ({
-      ...createCard(sizeItems[index] ?? defaultItem),
-      size: { level: index + 1, fraction: index / (sizeLevels - 1) },
-    }),
-  );
+  const sizeCards = getSizeItems(content).map((item, index) => ({
+    ...createCard(item),
+    size: { level: index + 1, fraction: index / (sizeLevels - 1) },
+  }));
   return [
     {
       heading: i18n.t('print.headings.feelings'),
