@@ -7,6 +7,7 @@ import type { Destination, SendRequest } from '../services/sendNewFile';
 import { showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { settingsKeys } from './queries/queryKeys';
+import { useKeepAwake } from './useKeepAwake';
 import { useProgress } from './useProgress';
 
 export interface FileSender {
@@ -45,6 +46,9 @@ export function useFileSender(
     // A backup changes lastBackupAt.
     meta: { invalidates: [settingsKeys.all], errorMessage: null },
   });
+
+  // A display timeout would lock the app, which aborts the request.
+  useKeepAwake(isPending);
 
   const fallbackMessage = t(
     error instanceof ArchiveError ? 'share.tooLarge' : 'share.failed',

@@ -15,6 +15,7 @@ import {
   useImportArchive,
   useIsImporting,
 } from '../hooks/queries/archiveQueries';
+import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useOpenedArchive } from '../hooks/useOpenedArchive';
 import type { RootScreenProps } from '../navigation/routes';
 import type { OpenedArchive } from '../services/archive/openArchive';
@@ -37,7 +38,9 @@ function ImportAttempt({
   const { t } = useTranslation();
   const opening = useOpenedArchive(file);
   const { mutate: importArchive, isIdle, error } = useImportArchive(onImported);
-  const isBusy = useIsImporting() || !isIdle;
+  const isImporting = useIsImporting();
+  const isBusy = isImporting || !isIdle;
+  useKeepAwake(opening.status === 'opening' || isImporting);
   const header = <AppBar title={t('import.title')} onBack={onBack} />;
 
   if (opening.status === 'opening') {

@@ -43,7 +43,20 @@ function ignoreProgress(): void {}
 
 /** Metro's inline requires load `./archive` and zod on first use, not at launch. */
 export function createArchiveService(core: CoreServices): ArchiveService {
-  const { adapters, settings, systemUi } = core;
+  const { adapters, database, systemUi } = core;
+
+  /** `lastBackupAt` speaks for the whole device, so the backup must hold every child. */
+  function recordBackup(profileId: string | null): Promise<void> {
+    return database.write(async ({ profiles, settings }) => {
+      const isComplete =
+        profileId === null ||
+        (await profiles.listAll()).every(({ id }) => id === profileId);
+      if (isComplete) {
+        await settings.update({ lastBackupAt: adapters.clock.getTime() });
+      }
+    });
+  }
+
   return {
     async previewExport(scope) {
       const plan = await planExport(core, scope);
@@ -59,9 +72,9 @@ export function createArchiveService(core: CoreServices): ArchiveService {
       );
       if (isSent && scope.kind === 'backup') {
         // The file has been sent, so a failure here is not a failed backup.
-        await settings
-          .updateSettings({ lastBackupAt: adapters.clock.getTime() })
-          .catch((error: unknown) => logError('Saving lastBackupAt', error));
+        await recordBackup(scope.profileId).catch((error: unknown) =>
+          logError('Saving lastBackupAt', error),
+        );
       }
       return isSent;
     },

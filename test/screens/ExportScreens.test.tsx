@@ -151,3 +151,14 @@ test('with several children, one can be backed up alone', async () => {
   expect(file.name).toBe('Daybird backup Sam 2027-03-10.cwboard');
   expect(readManifest(file).profiles).toMatchObject([{ name: 'Sam' }]);
 });
+
+test('the display stays on only while the file is made', async () => {
+  const { phone } = await renderShareScreen();
+  const resumeZipping = holdZipping(phone);
+
+  await pressButton('Share');
+  expect(phone.device.isKeptAwake).toBe(true);
+
+  await settle(resumeZipping);
+  expect(phone.device.isKeptAwake).toBe(false);
+});

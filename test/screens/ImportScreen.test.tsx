@@ -131,3 +131,14 @@ test('after a bad file, another can be chosen', async () => {
 
   expect(screen.getByText('Swim lesson')).toBeOnTheScreen();
 });
+
+test('the display stays on while the file is read', async () => {
+  const { phone } = await renderApp();
+  jest
+    .spyOn(phone.fileExchange, 'copyExternalFile')
+    .mockReturnValue(new Promise(() => undefined));
+
+  await settle(() => phone.fileExchange.openFile(readFixture()));
+
+  expect(phone.device.isKeptAwake).toBe(true);
+});

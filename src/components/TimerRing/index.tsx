@@ -1,10 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TimerTarget } from '../../domain/waitTimer';
 import { useCurrentProfile } from '../../hooks/queries/profileQueries';
-import { useServices } from '../../hooks/useServices';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRemainingSeconds, useTimer } from '../../hooks/useTimer';
 import { createThemedStyles, radii, useTheme } from '../../theme';
 import { getTimerStatusText } from '../../utils/getTimerStatusText';
@@ -28,19 +27,6 @@ const RATIOS = {
   digitsWidth: 0.54,
   pauseIcon: 0.1,
 };
-
-function useKeepAwake(isEnabled: boolean): void {
-  const { device } = useServices().adapters;
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled) {
-        return undefined;
-      }
-      device.setKeepAwake(true);
-      return () => device.setKeepAwake(false);
-    }, [device, isEnabled]),
-  );
-}
 
 /** A picture and the time left inside a ring that shrinks. Keeps the screen on while it runs. */
 export function TimerRing({

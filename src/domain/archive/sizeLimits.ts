@@ -6,7 +6,7 @@ export interface ArchiveSize {
   manifestBytes: number;
 }
 
-export const MAX_ARCHIVE_SIZE: ArchiveSize = {
+const MAX_ARCHIVE_SIZE: ArchiveSize = {
   entryCount: 20_000,
   unpackedBytes: 2 * 1024 ** 3,
   manifestBytes: 100 * 1024 ** 2,
@@ -21,5 +21,19 @@ export function assertWithinSizeLimits(size: ArchiveSize): void {
         `${key} is ${size[key]}, above ${MAX_ARCHIVE_SIZE[key]}`,
       );
     }
+  }
+}
+
+/** Zip headers make a file of incompressible media larger than its content. */
+const MAX_ZIP_OVERHEAD_BYTES = 64 * 1024 ** 2;
+
+/** Refuses, without reading it, a file that no archive within the limits can be. */
+export function assertFileWithinSizeLimit(fileBytes: number): void {
+  const maxBytes = MAX_ARCHIVE_SIZE.unpackedBytes + MAX_ZIP_OVERHEAD_BYTES;
+  if (fileBytes > maxBytes) {
+    throw new ArchiveError(
+      'tooLarge',
+      `fileBytes is ${fileBytes}, above ${maxBytes}`,
+    );
   }
 }

@@ -11,15 +11,15 @@ import type {
 export const FORMAT_VERSION = 1;
 export const MANIFEST_FILE_NAME = 'manifest.json';
 
-export interface ArchivedBoard extends Omit<Board, 'profileId'> {
+interface ArchivedBoard extends Omit<Board, 'profileId'> {
   /** Null in an archive without `profiles`. */
   profileId: string | null;
 }
 
 /** An entry's child is the child of its board. */
-export type ArchivedEntry = Omit<FeelingEntry, 'profileId'>;
+type ArchivedEntry = Omit<FeelingEntry, 'profileId'>;
 
-export type Preferences = Partial<Pick<Settings, 'theme' | 'timerSound'>>;
+type Preferences = Partial<Pick<Settings, 'theme' | 'timerSound'>>;
 
 /** The records of an archive. Only a backup has more than `boards` and `items`. */
 export interface ArchiveContent {

@@ -5,14 +5,17 @@ import {
   listFileReferences,
   replaceFileIds,
 } from '../../domain/archive/mediaReferences';
+import { assertFileWithinSizeLimit } from '../../domain/archive/sizeLimits';
 import {
   type ArchiveSummary,
   summarizeArchive,
 } from '../../domain/archive/summary';
+import { hasAnyTimer } from '../../domain/waitTimer';
 import { createId } from '../../utils/createId';
 import type { CoreServices } from '../coreServices';
 import type { IncomingMedia } from '../mediaService';
 import { removeTemporaryPath } from '../sendNewFile';
+import { assertFreeSpace } from './assertFreeSpace';
 import { insertContent } from './insertContent';
 import { type ExtractedArchive, readArchive } from './readArchive';
 
@@ -20,6 +23,7 @@ import { type ExtractedArchive, readArchive } from './readArchive';
 export interface OpenedArchive {
   exportedAt: number;
   summary: ArchiveSummary;
+  hasAnyTimer: boolean;
   /** The absolute path of each photo and recording, by its id in the archive. */
   mediaPaths: ReadonlyMap<string, string>;
   /**
@@ -77,6 +81,10 @@ export async function openArchive(
   file: ExternalFile,
   onProgress: ProgressListener,
 ): Promise<OpenedArchive> {
+  if (file.bytes !== undefined) {
+    assertFileWithinSizeLimit(file.bytes);
+    await assertFreeSpace(core.adapters.fileStorage, file.bytes);
+  }
   const directory = await core.transfers.createTemporaryDirectory();
   const removeFiles = (): Promise<void> => removeTemporaryPath(core, directory);
 
@@ -94,6 +102,7 @@ export async function openArchive(
   return {
     exportedAt: archive.exportedAt,
     summary: summarizeArchive(archive),
+    hasAnyTimer: hasAnyTimer(archive.content.boards, archive.content.items),
     mediaPaths: archive.mediaPaths,
     importContent() {
       importResult ??= importArchive(core, archive).finally(removeFiles);

@@ -22,7 +22,7 @@ export interface MissingMedia {
   boardName: string | null;
 }
 
-export interface ExportPlan {
+interface ExportPlan {
   /** Holds null wherever a file is missing. */
   content: ArchiveContent;
   media: ArchivedMedia[];

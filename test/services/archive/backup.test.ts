@@ -218,6 +218,26 @@ describe('lastBackupAt', () => {
     },
   );
 
+  test('stays unset after a backup of one child among several', async () => {
+    const family = await createFamily();
+
+    await exportFile(family, { kind: 'backup', profileId: family.samId });
+
+    expect(
+      (await family.services.settings.getSettings()).lastBackupAt,
+    ).toBeNull();
+  });
+
+  test('is set after a backup of the only child', async () => {
+    const context = await openTestServices();
+
+    await exportFile(context, { kind: 'backup', profileId: context.profileId });
+
+    expect((await context.services.settings.getSettings()).lastBackupAt).toBe(
+      Date.now(),
+    );
+  });
+
   test('stays unset after sharing one board', async () => {
     const context = await openTestServices();
 
