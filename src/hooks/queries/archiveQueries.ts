@@ -11,6 +11,7 @@ import type { ExportScope } from '../../services/archive/planExport';
 import type { ExportPreview } from '../../services/archiveService';
 import { useServices } from '../useServices';
 import { ALL_QUERIES } from './queryKeys';
+import { useRequestAlertPermission } from './timerQueries';
 
 const IMPORT_MUTATION_KEY = ['importArchive'];
 
@@ -29,10 +30,16 @@ export function useExportPreview(
 export function useImportArchive(
   onImported: (archive: OpenedArchive) => void,
 ): UseMutationResult<void, Error, OpenedArchive> {
+  const requestAlertPermission = useRequestAlertPermission();
   return useMutation({
     mutationKey: IMPORT_MUTATION_KEY,
     mutationFn: archive => archive.importContent(),
-    onSuccess: (_result, archive) => onImported(archive),
+    onSuccess(_result, archive) {
+      onImported(archive);
+      if (archive.hasAnyTimer) {
+        requestAlertPermission();
+      }
+    },
     meta: { invalidates: [ALL_QUERIES], errorMessage: null },
   });
 }

@@ -2,11 +2,11 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { BoardDraft } from '../../domain/boardDraft';
 import type { BoardTemplate } from '../../domain/boardTemplate';
 import type { ItemDraft } from '../../domain/itemDraft';
-import { MAX_BOARD_NAME_LENGTH } from '../../domain/limits';
-import { getUniqueName } from '../../domain/text';
+import { hasAnyTimer } from '../../domain/waitTimer';
 import { useServices } from '../useServices';
 import { useCurrentProfile } from './profileQueries';
 import { boardKeys, libraryKeys } from './queryKeys';
+import { useRequestAlertPermission } from './timerQueries';
 
 /** Creates a board under a name that the child has not used, and gives its id. */
 export function useAddReadyMadeBoard(): UseMutationResult<
@@ -16,20 +16,14 @@ export function useAddReadyMadeBoard(): UseMutationResult<
 > {
   const { boards } = useServices();
   const profileId = useCurrentProfile().id;
+  const requestAlertPermission = useRequestAlertPermission();
   return useMutation({
-    async mutationFn({ options, items }) {
-      const usedNames = new Set(
-        (await boards.listBoards(profileId)).map(board => board.name),
-      );
-      const name = getUniqueName(
-        options.name,
-        usedNames,
-        MAX_BOARD_NAME_LENGTH,
-      );
-      return boards.createBoard(profileId, {
-        options: { ...options, name },
-        items,
-      });
+    mutationFn: template =>
+      boards.createUniquelyNamedBoard(profileId, template),
+    onSuccess(_boardId, { options, items }) {
+      if (hasAnyTimer([options], items)) {
+        requestAlertPermission();
+      }
     },
     meta: { invalidates: [boardKeys.lists] },
   });
@@ -40,9 +34,15 @@ export function useSaveBoardDraft(
   onSaved: () => void,
 ): UseMutationResult<void, Error, BoardDraft> {
   const { drafts } = useServices();
+  const requestAlertPermission = useRequestAlertPermission();
   return useMutation({
     mutationFn: draft => drafts.saveBoard(draft),
-    onSuccess: onSaved,
+    onSuccess(_result, { values }) {
+      onSaved();
+      if (hasAnyTimer([values.options], values.items.step)) {
+        requestAlertPermission();
+      }
+    },
     meta: { invalidates: [boardKeys.all] },
   });
 }
