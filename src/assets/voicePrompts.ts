@@ -36,5 +36,3 @@ export const VOICE_PROMPTS = {
   number_9: 'Nine',
   number_10: 'Ten',
 } as const;
-
-export type VoicePromptKey = keyof typeof VOICE_PROMPTS;

@@ -32,7 +32,7 @@ export interface SavableSelection extends FeelingSelection {
   size: SizeOption;
 }
 
-export type HelperActivity = 'breathing' | 'counting';
+type HelperActivity = 'breathing' | 'counting';
 
 const ACTIVITIES_BY_STOCK_KEY = new Map<string | null, HelperActivity>([
   ['deep_breaths', 'breathing'],

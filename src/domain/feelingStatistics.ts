@@ -19,7 +19,7 @@ type Size = Pick<FeelingEntry, 'size' | 'sizeLevels'>;
 /** The entries that share a feeling and a size. */
 export type SizeCount = CardCount & Size;
 
-export type DayPartCount = DayPart & { entryCount: number };
+type DayPartCount = DayPart & { entryCount: number };
 
 export interface FeelingTotals extends CardCount {
   averageSize: number;

@@ -24,7 +24,7 @@ export interface ItemDraft {
 }
 
 /** The label of a stock picture, or the words of a built-in clip. */
-export type GetStockLabel = (stockKey: string) => string;
+type GetStockLabel = (stockKey: string) => string;
 
 export const BLANK_ITEM_VALUES: ItemValues = {
   label: '',

@@ -1,23 +1,12 @@
 import type { Settings } from './types';
 
 export const PASSCODE_LENGTH = 4;
-export const MAX_FAILED_ATTEMPTS = 5;
+const MAX_FAILED_ATTEMPTS = 5;
 export const BLOCK_DURATION_MS = 60_000;
 export const IDLE_TIMEOUT_MS = 5 * 60_000;
 export const RESET_DELAY_MS = 24 * 60 * 60_000;
 
-export const DIGITS = [
-  '0',
-  '1',
-  '2',
-  '3',
-  '4',
-  '5',
-  '6',
-  '7',
-  '8',
-  '9',
-] as const;
+const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
 export type Digit = (typeof DIGITS)[number];
 
 export type AttemptState = Pick<

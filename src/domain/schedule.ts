@@ -25,7 +25,7 @@ export function isStepFinished(step: BoardItem): boolean {
   return step.done || step.isSkipped;
 }
 
-export interface ScheduleView {
+interface ScheduleView {
   /** Undefined when every step is finished. */
   currentStep: BoardItem | undefined;
   /** The visible steps after `currentStep`; skipped ones stay, crossed out. */

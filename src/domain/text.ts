@@ -3,7 +3,7 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-export type TextProblem = 'blank' | 'tooLong';
+type TextProblem = 'blank' | 'tooLong';
 
 /** Checks a required name, which is stored trimmed. */
 export function findNameProblem(

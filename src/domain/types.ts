@@ -18,7 +18,7 @@ export const ITEM_ROLES = [
 export type ItemRole = (typeof ITEM_ROLES)[number];
 
 export const RESET_POLICIES = ['manual', 'daily'] as const;
-export type ResetPolicy = (typeof RESET_POLICIES)[number];
+type ResetPolicy = (typeof RESET_POLICIES)[number];
 
 export const TIMER_SOUNDS = [
   'chime',

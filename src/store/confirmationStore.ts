@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { create } from 'zustand';
 
-export interface Confirmation {
+interface Confirmation {
   icon: LucideIcon;
   title: string;
   message: string;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { FeelingSelection } from '../domain/feelingSelection';
 import { createId } from '../utils/createId';
 
-export interface SelectionState extends FeelingSelection {
+interface SelectionState extends FeelingSelection {
   /** The id under which this feeling and size are saved, however often. */
   entryId: string;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
-export interface OverlayEntry {
+interface OverlayEntry {
   id: string;
   content: ReactNode;
   /** Keeps the entry above all others, whenever they open. */

@@ -14,7 +14,7 @@ import {
   buildStockItems,
   STEP_KEYS,
 } from '../support/boardTemplates';
-import { PASSCODE, pressAndroidBack, seedPasscode } from '../support/lock';
+import { PASSCODE, seedPasscode } from '../support/lock';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { settle } from '../support/settle';
 
@@ -187,7 +187,7 @@ test('2,000 random taps, long-presses and Back presses on the locked app change 
     clock.advance(INPUT_INTERVAL_MS);
 
     if (kind === 'back') {
-      await pressAndroidBack(app);
+      await app.pressBack();
     } else if (kind === 'longPress') {
       await settle(() =>
         fireEvent(screen.UNSAFE_getByProps({ onClick }), 'longPress'),

@@ -3,7 +3,6 @@ import { allowConsoleErrors } from '../support/consoleErrors';
 import {
   enterPasscode,
   getLockState,
-  pressAndroidBack,
   queryKeypad,
   renderLockedApp,
   renderUnlockedApp,
@@ -203,7 +202,7 @@ describe('an adult action in a player', () => {
     const { writeCount } = app.phone.database;
     await pressButton('Mark “Not today”: Breakfast');
     expect(queryKeypad()).toBeOnTheScreen();
-    await pressAndroidBack(app);
+    await app.pressBack();
     expect(queryKeypad()).toBeNull();
     expect(app.phone.database.writeCount).toBe(writeCount);
   });

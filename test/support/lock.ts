@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import { createSampleBoards } from '../../dev/sampleData';
 import type { Services } from '../../src/services';
 import { renderApp, type TestApp } from './renderApp';
-import { settle } from './settle';
 import { pressButton } from './userActions';
 
 export const PASSCODE = '2468';
@@ -71,10 +69,4 @@ export async function renderUnlockedApp(): Promise<TestApp> {
 export function getLockState(): 'locked' | 'unlocked' {
   const { props } = screen.getByLabelText(/^(Lock|Unlock)$/);
   return props.accessibilityLabel === 'Unlock' ? 'locked' : 'unlocked';
-}
-
-/** On Android, an open `Modal` receives Back instead of `BackHandler`. */
-export async function pressAndroidBack(app: TestApp): Promise<void> {
-  const modal = screen.UNSAFE_queryByType(Modal);
-  await (modal ? settle(modal.props.onRequestClose) : app.pressBack());
 }

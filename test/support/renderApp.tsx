@@ -1,6 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { Dimensions, Modal } from 'react-native';
 import { App } from '../../App';
 import type { FakePhone } from '../../dev/fakes/fakePhone';
 import type { Services } from '../../src/services';
@@ -18,7 +18,7 @@ import { resetStores } from './zustandMock';
 // React Query's default, setTimeout, would need the clock to move.
 notifyManager.setScheduler(queueMicrotask);
 
-export interface WindowSize {
+interface WindowSize {
   width: number;
   height: number;
   fontScale?: number;
@@ -110,6 +110,12 @@ export async function renderApp(
       settle(() => phone.appLifecycle.setState('background')),
     resumeApp: () => settle(() => phone.appLifecycle.setState('foreground')),
     pressBack: async () => {
+      // An open `Modal` receives Back instead of `BackHandler`.
+      const modal = screen.UNSAFE_queryByType(Modal);
+      if (modal) {
+        await settle(modal.props.onRequestClose);
+        return true;
+      }
       let isHandled = false;
       await settle(() => {
         isHandled = dispatchBackPress();

@@ -61,7 +61,7 @@ export function getRingLabel(): string {
   return screen.getByRole('timer').props['aria-label'];
 }
 
-export interface SoundCounts {
+interface SoundCounts {
   inApp: number;
   notification: number;
 }

@@ -5,7 +5,7 @@ import type { BoardWithItems } from '../../domain/types';
 import { useServices } from '../useServices';
 import { boardKeys } from './queryKeys';
 
-export interface ScheduleMutations {
+interface ScheduleMutations {
   /** Shows at once, and is taken back if the write fails. */
   setStepProgress(change: { stepId: string; progress: StepProgress }): void;
   chooseReward(rewardItemId: string): void;
