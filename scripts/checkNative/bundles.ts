@@ -34,8 +34,18 @@ function listBundledModules(sourceMapPath: string): string[] {
   );
 }
 
-export async function checkBundle(platform: PhonePlatform): Promise<string> {
-  const directory = path.join(OUTPUT_DIRECTORY, platform);
+interface Bytecode {
+  /** Relative to the project. */
+  modules: string[];
+  megabytes: number;
+}
+
+/** Bundles `entryFile` and compiles it into `directory`, as a release build does. */
+export async function buildBytecode(
+  platform: PhonePlatform,
+  entryFile: string,
+  directory: string,
+): Promise<Bytecode> {
   const bundlePath = path.join(directory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
@@ -45,20 +55,13 @@ export async function checkBundle(platform: PhonePlatform): Promise<string> {
   await runReactNative([
     'bundle',
     `--platform=${platform}`,
-    '--entry-file=index.js',
+    `--entry-file=${entryFile}`,
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${directory}`,
   ]);
-  const modules = listBundledModules(sourceMapPath);
-  assert(modules.includes('App.tsx'), 'The source map does not list App.tsx');
-  assert.deepEqual(
-    modules.filter(module => FORBIDDEN_MODULE_PATTERN.test(module)),
-    [],
-  );
-
   await runCommand(getHermesCompilerPath(), [
     '-O',
     '-w',
@@ -67,8 +70,25 @@ export async function checkBundle(platform: PhonePlatform): Promise<string> {
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
-  const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(2);
-  return `${modules.length} modules, ${megabytes} MB of Hermes bytecode`;
+  return {
+    modules: listBundledModules(sourceMapPath),
+    megabytes: statSync(bytecodePath).size / 1e6,
+  };
+}
+
+export async function checkBundle(platform: PhonePlatform): Promise<string> {
+  const directory = path.join(OUTPUT_DIRECTORY, platform);
+  const { modules, megabytes } = await buildBytecode(
+    platform,
+    'index.js',
+    directory,
+  );
+  assert(modules.includes('App.tsx'), 'The source map does not list App.tsx');
+  assert.deepEqual(
+    modules.filter(module => FORBIDDEN_MODULE_PATTERN.test(module)),
+    [],
+  );
+  return `${modules.length} modules, ${megabytes.toFixed(2)} MB of Hermes bytecode`;
 }
 
 function listFileNames(directory: string): string[] {

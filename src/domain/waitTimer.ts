@@ -56,6 +56,13 @@ export function createIdleTimer(boardId: string): WaitTimer {
   };
 }
 
+export function findChosenItemId(
+  timers: readonly WaitTimer[],
+  boardId: string,
+): string | null {
+  return timers.find(timer => timer.boardId === boardId)?.chosenItemId ?? null;
+}
+
 export function isRunning(timer: WaitTimer): timer is RunningTimer {
   return timer.state === 'running' && timer.endsAt !== null;
 }

@@ -39,6 +39,6 @@ export function useAdultAction(): RunGuardedAction {
 }
 
 /** Runs `action` at once when unlocked. Otherwise asks for the code, unlocks and runs it. */
-export function useUnlockThen(): RunGuardedAction {
+export function useRunAfterUnlock(): RunGuardedAction {
   return useGuardedAction('session');
 }

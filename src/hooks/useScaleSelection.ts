@@ -16,7 +16,7 @@ import {
 import { QUESTION_AUDIO_IDS } from '../utils/feelingOptions';
 import { useSaveEntry } from './queries/historyQueries';
 import { useOnBackground } from './useOnBackground';
-import type { Speak } from './useVoice';
+import type { PlayVoice } from './useVoice';
 
 interface ScaleSelection {
   store: SelectionStore;
@@ -31,7 +31,7 @@ interface ScaleSelection {
  */
 export function useScaleSelection(
   board: Board,
-  speak: Speak,
+  playVoice: PlayVoice,
   guardTap: (action: () => void) => void,
 ): ScaleSelection {
   const navigation = useNavigation();
@@ -57,7 +57,7 @@ export function useScaleSelection(
     const missingField = findMissingField({ ...store.getState(), ...changes });
     if (missingField !== undefined) {
       updateSelection(store, changes);
-      speak(option.audioId, QUESTION_AUDIO_IDS[missingField]);
+      playVoice(option.audioId, QUESTION_AUDIO_IDS[missingField]);
       return;
     }
     guardTap(() => {
@@ -68,7 +68,7 @@ export function useScaleSelection(
     });
   }
 
-  useEffect(() => speak(QUESTION_AUDIO_IDS.feeling), [speak]);
+  useEffect(() => playVoice(QUESTION_AUDIO_IDS.feeling), [playVoice]);
 
   useOnBackground(() => saveSelection());
 

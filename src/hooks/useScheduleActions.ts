@@ -15,7 +15,7 @@ import { useScheduleMutations } from './queries/scheduleQueries';
 import { useAdultAction } from './useLock';
 import { useServices } from './useServices';
 import { useTapGuard } from './useTapGuard';
-import type { Speak } from './useVoice';
+import type { PlayVoice } from './useVoice';
 
 export interface ScheduleActions {
   speakItem(item: BoardItem): void;
@@ -30,7 +30,7 @@ export interface ScheduleActions {
 /** The result is stable, so that finishing one step does not re-render the others. */
 export function useScheduleActions(
   boardId: string,
-  speak: Speak,
+  playVoice: PlayVoice,
 ): ScheduleActions {
   const { t } = useTranslation();
   const { clock } = useServices().adapters;
@@ -41,7 +41,7 @@ export function useScheduleActions(
   return useMemo(
     () => ({
       speakItem: item =>
-        speak(
+        playVoice(
           item.audioId,
           item.isSkipped ? getStockAudioId('prompt_not_today') : null,
         ),
@@ -84,6 +84,6 @@ export function useScheduleActions(
           }),
         ),
     }),
-    [clock, guardTap, mutations, runAsAdult, speak, t],
+    [clock, guardTap, mutations, runAsAdult, playVoice, t],
   );
 }

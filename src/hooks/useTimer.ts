@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { WaitTimer } from '../domain/types';
 import {
   createIdleTimer,
+  findChosenItemId,
   getRemainingMs,
   isRunning,
 } from '../domain/waitTimer';
@@ -13,7 +14,8 @@ const SECOND_MS = 1000;
 
 /**
  * The board's timer; an idle one if it has none. With `stepItemId`, another
- * step's timer counts as none. It does not change as time passes.
+ * step's timer counts as none. It does not change as time passes, and it
+ * leaves out the child's choice, so that picking one does not render the ring.
  */
 export function useTimer(
   boardId: string,
@@ -21,14 +23,22 @@ export function useTimer(
 ): WaitTimer {
   return useStore(
     useServices().timers.store,
-    useShallow(
-      ({ timers }) =>
-        timers.find(
-          timer =>
-            timer.boardId === boardId &&
-            (stepItemId === undefined || timer.stepItemId === stepItemId),
-        ) ?? createIdleTimer(boardId),
-    ),
+    useShallow(({ timers }) => {
+      const timer = timers.find(
+        candidate =>
+          candidate.boardId === boardId &&
+          (stepItemId === undefined || candidate.stepItemId === stepItemId),
+      );
+      return timer
+        ? { ...timer, chosenItemId: null }
+        : createIdleTimer(boardId);
+    }),
+  );
+}
+
+export function useChosenItemId(boardId: string): string | null {
+  return useStore(useServices().timers.store, ({ timers }) =>
+    findChosenItemId(timers, boardId),
   );
 }
 

@@ -4,13 +4,13 @@ import type { Playback } from '../services/audioService';
 import { useCurrentProfile } from './queries/profileQueries';
 import { useServices } from './useServices';
 
-export type Speak = (...audioIds: (string | null)[]) => void;
+export type PlayVoice = (...audioIds: (string | null)[]) => void;
 
 /**
  * Plays clips in a player, unless the child's voice setting is off. Leaving the
  * screen stops them.
  */
-export function useVoice(): Speak {
+export function useVoice(): PlayVoice {
   const { audio } = useServices();
   const { isVoiceEnabled } = useCurrentProfile();
   const playback = useRef<Playback | null>(null);

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { TimerAlerts } from '../components/TimerAlerts';
 import { useAppMaintenance } from '../hooks/useAppMaintenance';
 import { useDraftRestoration } from '../hooks/useDraftRestoration';
@@ -41,9 +41,62 @@ function AppListeners(): ReactNode {
   return <TimerAlerts />;
 }
 
+/** With Metro's inline requires, `getComponent` loads a screen on first use. */
+const RootStack = memo(function RootStackContent(): ReactNode {
+  const isMotionReduced = useIsMotionReduced();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+      }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {/* iOS's swipe to go back would compete with the swipe that finishes a step. */}
+      <Stack.Screen
+        name="Player"
+        getComponent={() => PlayerScreen}
+        layout={renderPlayerScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Group screenLayout={renderGuardedScreen}>
+        <Stack.Screen name="NewBoard" getComponent={() => NewBoardScreen} />
+        <Stack.Screen
+          name="BoardEditor"
+          getComponent={() => BoardEditorScreen}
+        />
+        <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
+        <Stack.Screen
+          name="LibraryPicker"
+          getComponent={() => LibraryPickerScreen}
+        />
+        <Stack.Screen
+          name="ReorderBoards"
+          getComponent={() => ReorderBoardsScreen}
+        />
+        <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
+        <Stack.Screen
+          name="ProfileEditor"
+          getComponent={() => ProfileEditorScreen}
+        />
+        <Stack.Screen name="ShareBoard" getComponent={() => ShareBoardScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="Print" getComponent={() => PrintScreen} />
+        <Stack.Screen
+          name="PasscodeSetup"
+          getComponent={() => PasscodeSetupScreen}
+        />
+        <Stack.Screen name="TimerSound" getComponent={() => TimerSoundScreen} />
+        <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+});
+
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
-  const isMotionReduced = useIsMotionReduced();
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -53,69 +106,13 @@ export function RootNavigator(): ReactNode {
     };
   }, [colors, isDark]);
 
-  // With Metro's inline requires, `getComponent` loads a screen on first use.
   return (
     <NavigationContainer
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          animation: isMotionReduced ? 'none' : 'default',
-        }}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {/* iOS's swipe to go back would compete with the swipe that finishes a step. */}
-        <Stack.Screen
-          name="Player"
-          getComponent={() => PlayerScreen}
-          layout={renderPlayerScreen}
-          options={{ gestureEnabled: false }}
-        />
-        <Stack.Group screenLayout={renderGuardedScreen}>
-          <Stack.Screen name="NewBoard" getComponent={() => NewBoardScreen} />
-          <Stack.Screen
-            name="BoardEditor"
-            getComponent={() => BoardEditorScreen}
-          />
-          <Stack.Screen
-            name="ItemEditor"
-            getComponent={() => ItemEditorScreen}
-          />
-          <Stack.Screen
-            name="LibraryPicker"
-            getComponent={() => LibraryPickerScreen}
-          />
-          <Stack.Screen
-            name="ReorderBoards"
-            getComponent={() => ReorderBoardsScreen}
-          />
-          <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
-          <Stack.Screen
-            name="ProfileEditor"
-            getComponent={() => ProfileEditorScreen}
-          />
-          <Stack.Screen
-            name="ShareBoard"
-            getComponent={() => ShareBoardScreen}
-          />
-          <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
-          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
-          <Stack.Screen name="Print" getComponent={() => PrintScreen} />
-          <Stack.Screen
-            name="PasscodeSetup"
-            getComponent={() => PasscodeSetupScreen}
-          />
-          <Stack.Screen
-            name="TimerSound"
-            getComponent={() => TimerSoundScreen}
-          />
-          <Stack.Screen name="Help" getComponent={() => HelpScreen} />
-          <Stack.Screen name="About" getComponent={() => AboutScreen} />
-        </Stack.Group>
-      </Stack.Navigator>
+      <RootStack />
       {isReady && <AppListeners />}
     </NavigationContainer>
   );

@@ -59,7 +59,7 @@ export function FeelingsPlayerScreen({
   items,
 }: BoardWithItems): ReactNode {
   const navigation = useNavigation();
-  const speak = useVoice();
+  const playVoice = useVoice();
   const guardTap = useTapGuard();
   const { mutate: saveEntry, isSuccess: isSaved } = useSaveEntry(board);
   const [store] = useState(createSelectionStore);
@@ -94,7 +94,7 @@ export function FeelingsPlayerScreen({
       <FeelingSummary
         title={board.name}
         store={store}
-        speak={speak}
+        playVoice={playVoice}
         guardTap={guardTap}
       />
     );
@@ -118,7 +118,7 @@ export function FeelingsPlayerScreen({
           field={field}
           options={getFeelingOptions({ board, items })}
           isLastStep={isLastStep}
-          speak={speak}
+          playVoice={playVoice}
         />
       </FeelingSlots>
     </PlayerFrame>

@@ -22,11 +22,11 @@ export function FeelingsScaleScreen({
 }: BoardWithItems): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
-  const speak = useVoice();
+  const playVoice = useVoice();
   const guardTap = useTapGuard();
   const { store, isFinished, selectOption } = useScaleSelection(
     board,
-    speak,
+    playVoice,
     guardTap,
   );
 
@@ -35,7 +35,7 @@ export function FeelingsScaleScreen({
       <FeelingSummary
         title={board.name}
         store={store}
-        speak={speak}
+        playVoice={playVoice}
         guardTap={guardTap}
       />
     );

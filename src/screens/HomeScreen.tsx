@@ -10,7 +10,7 @@ import { Screen } from '../components/Screen';
 import type { BoardSummary } from '../domain/types';
 import { usePagedBoards } from '../hooks/queries/boardQueries';
 import { useDailyResetCheck } from '../hooks/useDailyResetCheck';
-import { useIsLocked, useUnlockThen } from '../hooks/useLock';
+import { useIsLocked, useRunAfterUnlock } from '../hooks/useLock';
 import { useOpenBoardEditor } from '../hooks/useOpenBoardEditor';
 import { usePickImportFile } from '../hooks/usePickImportFile';
 import { useUnlockedState } from '../hooks/useUnlockedState';
@@ -18,7 +18,7 @@ import { useUnlockedState } from '../hooks/useUnlockedState';
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const isLocked = useIsLocked();
-  const unlockThen = useUnlockThen();
+  const runAfterUnlock = useRunAfterUnlock();
   const openBoardEditor = useOpenBoardEditor();
   const pickImportFile = usePickImportFile();
   const checkDailyResets = useDailyResetCheck();
@@ -34,8 +34,8 @@ export function HomeScreen(): ReactNode {
     [checkDailyResets, navigation],
   );
   const editBoard = useCallback(
-    ({ id }: BoardSummary) => unlockThen(() => openBoardEditor(id)),
-    [openBoardEditor, unlockThen],
+    ({ id }: BoardSummary) => runAfterUnlock(() => openBoardEditor(id)),
+    [openBoardEditor, runAfterUnlock],
   );
 
   function openNewBoard(): void {

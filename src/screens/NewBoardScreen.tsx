@@ -16,6 +16,7 @@ import { MAX_BOARD_NAME_LENGTH } from '../domain/limits';
 import type { BoardType } from '../domain/types';
 import { useCurrentProfile } from '../hooks/queries/profileQueries';
 import { useDraftExit } from '../hooks/useDraftExit';
+import { useLayout } from '../hooks/useLayout';
 import type { RootScreenProps } from '../navigation/routes';
 import { startNewBoardDraft } from '../store/draftStore';
 import { resetNewBoardForm, useNewBoardStore } from '../store/newBoardStore';
@@ -25,6 +26,7 @@ export function NewBoardScreen({
   navigation,
 }: RootScreenProps<'NewBoard'>): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const profileId = useCurrentProfile().id;
   const { type, name, hasStockItems } = useNewBoardStore();
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -48,18 +50,25 @@ export function NewBoardScreen({
     exitScreen(() => navigation.replace('BoardEditor'));
   }
 
+  // In a short window a footer above the keyboard would hide the name field.
+  const createButton = type && (
+    <Button
+      label={t('newBoard.create')}
+      size={isShort ? 'compact' : 'regular'}
+      onPress={() => createBoard(type)}
+    />
+  );
   return (
     <Screen
       isScrollable
-      header={<AppBar title={t('newBoard.title')} onBack={navigation.goBack} />}
-      footer={
-        type && (
-          <Button
-            label={t('newBoard.create')}
-            onPress={() => createBoard(type)}
-          />
-        )
+      header={
+        <AppBar
+          title={t('newBoard.title')}
+          onBack={navigation.goBack}
+          actions={isShort && createButton}
+        />
       }
+      footer={!isShort && createButton}
     >
       <Section title={t('newBoard.ownTitle')}>
         <BoardTypePicker

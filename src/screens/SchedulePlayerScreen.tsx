@@ -31,8 +31,8 @@ export function SchedulePlayerScreen({
   items,
 }: BoardWithItems): ReactNode {
   const { isWide } = useLayout();
-  const speak = useVoice();
-  const actions = useScheduleActions(board.id, speak);
+  const playVoice = useVoice();
+  const actions = useScheduleActions(board.id, playVoice);
   const isResetDaily = board.resetPolicy === 'daily';
   const dayStart = isResetDaily
     ? getRoutineDayStart(board.lastResetAt ?? 0)
@@ -51,20 +51,20 @@ export function SchedulePlayerScreen({
   const speakProgress = useEffectEvent(() => {
     const thenAudioId = (nextSteps[0] ?? reward)?.audioId;
     if (!currentStep) {
-      speak(getStockAudioId('prompt_all_done'), reward?.audioId ?? null);
+      playVoice(getStockAudioId('prompt_all_done'), reward?.audioId ?? null);
     } else if (
       board.visibleStepCount === 2 &&
       currentStep.audioId &&
       thenAudioId
     ) {
-      speak(
+      playVoice(
         getStockAudioId('prompt_first'),
         currentStep.audioId,
         getStockAudioId('prompt_then'),
         thenAudioId,
       );
     } else {
-      speak(currentStep.audioId);
+      playVoice(currentStep.audioId);
     }
   });
   const spokenStepId = useRef(currentStep?.id);
@@ -83,10 +83,10 @@ export function SchedulePlayerScreen({
   const speakInPicker = useCallback<typeof speak>(
     (...audioIds) => {
       if (spokenDayStart.current === dayStart) {
-        speak(...audioIds);
+        playVoice(...audioIds);
       }
     },
-    [dayStart, speak],
+    [dayStart, playVoice],
   );
 
   if (rewards.length > 0 && !reward) {
@@ -94,7 +94,7 @@ export function SchedulePlayerScreen({
       <RewardPicker
         title={board.name}
         rewards={rewards}
-        speak={speakInPicker}
+        playVoice={speakInPicker}
         onChoose={actions.chooseReward}
       />
     );

@@ -13,9 +13,11 @@ import type { BoardWithItems } from '../domain/types';
 import {
   DEFAULT_FINISH_IMAGE_ID,
   DEFAULT_WAIT_IMAGE_ID,
+  findChosenItemId,
   type TimerTarget,
 } from '../domain/waitTimer';
 import { useLayout } from '../hooks/useLayout';
+import { useServices } from '../hooks/useServices';
 import { useTimer } from '../hooks/useTimer';
 import { useVoice } from '../hooks/useVoice';
 import { spacing } from '../theme';
@@ -31,8 +33,9 @@ export function WaitingPlayerScreen({
     { ...layout, height: layout.height - bannerHeight },
     choices.length,
   );
-  const speak = useVoice();
-  const { state, chosenItemId } = useTimer(board.id);
+  const playVoice = useVoice();
+  const { timers } = useServices();
+  const { state } = useTimer(board.id);
   const [customSeconds, setCustomSeconds] = useState<number | null>(null);
   // A custom duration applies to one wait; once started, the timer holds it.
   if (state !== 'idle' && customSeconds !== null) {
@@ -45,8 +48,12 @@ export function WaitingPlayerScreen({
   };
 
   function speakStartPrompt(): void {
+    const chosenItemId = findChosenItemId(
+      timers.store.getState().timers,
+      board.id,
+    );
     const chosenItem = choices.find(({ id }) => id === chosenItemId);
-    speak(
+    playVoice(
       getStockAudioId('prompt_time_to_wait'),
       ...(chosenItem?.audioId
         ? [getStockAudioId('prompt_while_i_wait'), chosenItem.audioId]

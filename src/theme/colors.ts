@@ -50,8 +50,8 @@ export const lightColors = {
   ] as GradientStops,
   surface: '#FFFFFF',
   surfaceMuted: '#F2F0E8',
-  /** The outline of a card, which only the dark theme needs. */
-  surfaceBorder: 'transparent',
+  /** The outline of a card. Android 8 and earlier draw no shadow. */
+  surfaceBorder: 'rgba(26, 26, 26, 0.06)',
   border: '#D9D9D9',
   borderStrong: '#858585',
   text: '#1A1A1A',

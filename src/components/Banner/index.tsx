@@ -28,7 +28,11 @@ export function Banner({
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-live="polite" style={[styles.banner, styles[tone]]}>
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.banner, styles[tone]]}
+    >
       <Icon color={tone === 'error' ? colors.danger : colors.text} size={20} />
       <AppText variant="caption" style={styles.message}>
         {message}

@@ -22,6 +22,8 @@ interface BoardGridProps extends BoardCardActions {
 const MIN_CARD_WIDTH = 200;
 const LARGE_FONT_SCALE = 1.5;
 const CARD_TEXT_HEIGHT = 64;
+/** The app bar and the row with "New board". */
+const HEADER_HEIGHT = 132;
 
 export function BoardGrid({
   boards,
@@ -76,7 +78,8 @@ export function BoardGrid({
       key={columnCount}
       data={boards}
       numColumns={columnCount}
-      initialNumToRender={Math.floor(height / rowHeight)}
+      initialNumToRender={Math.round((height - HEADER_HEIGHT) / rowHeight)}
+      maxToRenderPerBatch={2}
       windowSize={3}
       onEndReached={onEndReached}
       ListHeaderComponent={header}
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   header: {
+    alignContent: 'center',
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,12 +8,14 @@ import {
 import {
   type ColorName,
   createThemedStyles,
+  MAX_FONT_SCALE,
   radii,
   spacing,
   touchTargets,
   useTheme,
 } from '../../theme';
 import { AppText } from '../AppText';
+import { StaticIcon } from '../StaticIcon';
 import { Touchable } from '../Touchable';
 
 type ButtonVariant = 'accent' | 'contrast' | 'outlined' | 'danger' | 'plain';
@@ -45,7 +47,7 @@ export function Button({
   onPress,
   variant = 'accent',
   size = 'regular',
-  icon: Icon,
+  icon,
   isIconTrailing = false,
   isDisabled = false,
   isBusy = false,
@@ -72,13 +74,20 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
-      {!isBusy && Icon && (
-        <Icon color={color} size={isChildSize ? 26 : 20} strokeWidth={2.4} />
+      {!isBusy && icon && (
+        <StaticIcon
+          icon={icon}
+          color={color}
+          size={isChildSize ? 26 : 20}
+          strokeWidth={2.4}
+        />
       )}
       <AppText
         variant={isChildSize ? 'heading' : 'label'}
         color={colorName}
         align="center"
+        // A compact button shares its row with a title.
+        maxFontSizeMultiplier={size === 'compact' ? 1.5 : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

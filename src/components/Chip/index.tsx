@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -7,10 +8,16 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One option of a filter or a set of presets. */
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  style,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -18,7 +25,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
       label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       <AppText
         variant="captionStrong"

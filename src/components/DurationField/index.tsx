@@ -51,6 +51,7 @@ export function DurationField({
             }
             isSelected={preset === seconds}
             onPress={() => onChange(preset)}
+            style={styles.preset}
           />
         ))}
       </View>
@@ -64,7 +65,7 @@ export function DurationField({
             onPress={() => onChange(getShorterDuration(seconds))}
           />
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="heading"
             align="center"
             style={styles.value}
@@ -86,6 +87,7 @@ export function DurationField({
 
 const useStyles = createThemedStyles(colors => ({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: '17%', paddingHorizontal: spacing.xs },
   stepper: {
     alignItems: 'center',
     backgroundColor: colors.surface,

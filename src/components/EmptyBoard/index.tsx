@@ -14,11 +14,14 @@ import { StatusMessage } from '../StatusMessage';
 /** What a player shows for a board that has nothing to play. */
 export function EmptyBoard({ board }: { board: Board }): ReactNode {
   const { t } = useTranslation();
-  const speak = useVoice();
+  const playVoice = useVoice();
   const isLocked = useIsLocked();
   const openBoardEditor = useOpenBoardEditor();
 
-  useEffect(() => speak(getStockAudioId('prompt_nothing_here')), [speak]);
+  useEffect(
+    () => playVoice(getStockAudioId('prompt_nothing_here')),
+    [playVoice],
+  );
 
   return (
     <PlayerFrame title={board.name}>

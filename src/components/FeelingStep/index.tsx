@@ -8,7 +8,7 @@ import type {
 } from '../../domain/feelingSelection';
 import { getStockAudioId } from '../../domain/stockIds';
 import { useLayout } from '../../hooks/useLayout';
-import type { Speak } from '../../hooks/useVoice';
+import type { PlayVoice } from '../../hooks/useVoice';
 import {
   type SelectionStore,
   updateSelection,
@@ -31,7 +31,7 @@ interface FeelingStepProps {
   field: SelectionField;
   options: FeelingOptions;
   isLastStep: boolean;
-  speak: Speak;
+  playVoice: PlayVoice;
 }
 
 /** One question of the feelings player with its options, all spoken. */
@@ -40,16 +40,16 @@ export function FeelingStep({
   field,
   options,
   isLastStep,
-  speak,
+  playVoice,
 }: FeelingStepProps): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
 
-  useEffect(() => speak(QUESTION_AUDIO_IDS[field]), [field, speak]);
+  useEffect(() => playVoice(QUESTION_AUDIO_IDS[field]), [field, playVoice]);
 
   function selectOption(option: FeelingCard | SizeOption): void {
     updateSelection(store, { [field]: option });
-    speak(
+    playVoice(
       option.audioId,
       isLastStep ? getStockAudioId('prompt_is_this_right') : null,
     );

@@ -14,7 +14,7 @@ import {
 import { getStockAudioId } from '../../domain/stockIds';
 import { useLayout } from '../../hooks/useLayout';
 import { useOnBackground } from '../../hooks/useOnBackground';
-import type { Speak } from '../../hooks/useVoice';
+import type { PlayVoice } from '../../hooks/useVoice';
 import type { SelectionStore } from '../../store/feelingSelectionStore';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -29,7 +29,7 @@ import { SummaryStage } from './SummaryStage';
 interface FeelingSummaryProps {
   title: string;
   store: SelectionStore;
-  speak: Speak;
+  playVoice: PlayVoice;
   /** The guard of the tap that saved the entry, so that its repeats press nothing here. */
   guardTap(action: () => void): void;
 }
@@ -58,7 +58,7 @@ function listSummaryAudioIds(selection: FeelingSelection): string[] {
 export function FeelingSummary({
   title,
   store,
-  speak,
+  playVoice,
   guardTap,
 }: FeelingSummaryProps): ReactNode {
   const { t } = useTranslation();
@@ -72,7 +72,10 @@ export function FeelingSummary({
   const Activity =
     activity && isActivityRunning ? ACTIVITY_COMPONENTS[activity] : null;
 
-  useEffect(() => speak(...listSummaryAudioIds(selection)), [selection, speak]);
+  useEffect(
+    () => playVoice(...listSummaryAudioIds(selection)),
+    [selection, playVoice],
+  );
   useOnBackground(() => setIsActivityRunning(false));
 
   const footer = (
@@ -111,7 +114,10 @@ export function FeelingSummary({
             {t('feelings.thanks')}
           </AppText>
           {Activity ? (
-            <Activity speak={speak} onEnd={() => setIsActivityRunning(false)} />
+            <Activity
+              playVoice={playVoice}
+              onEnd={() => setIsActivityRunning(false)}
+            />
           ) : (
             <SummaryStage
               caption={t(

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { getStockAudioId } from '../../domain/stockIds';
-import type { Speak } from '../../hooks/useVoice';
+import type { PlayVoice } from '../../hooks/useVoice';
 
 export interface ActivityProps {
-  speak: Speak;
+  playVoice: PlayVoice;
   onEnd(): void;
 }
 
@@ -11,7 +11,7 @@ export interface ActivityProps {
 export function useSpokenSteps(
   clipKeys: readonly string[],
   stepDurationMs: number,
-  { speak, onEnd }: ActivityProps,
+  { playVoice, onEnd }: ActivityProps,
 ): number {
   const [stepIndex, setStepIndex] = useState(0);
   const finishStep = useEffectEvent(() =>
@@ -19,10 +19,10 @@ export function useSpokenSteps(
   );
 
   useEffect(() => {
-    speak(getStockAudioId(clipKeys[stepIndex] ?? ''));
+    playVoice(getStockAudioId(clipKeys[stepIndex] ?? ''));
     const timeout = setTimeout(() => finishStep(), stepDurationMs);
     return () => clearTimeout(timeout);
-  }, [clipKeys, speak, stepDurationMs, stepIndex]);
+  }, [clipKeys, playVoice, stepDurationMs, stepIndex]);
 
   return stepIndex;
 }

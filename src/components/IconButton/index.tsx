@@ -9,6 +9,7 @@ import {
   touchTargets,
   useTheme,
 } from '../../theme';
+import { StaticIcon } from '../StaticIcon';
 import { Touchable } from '../Touchable';
 
 interface IconButtonProps {
@@ -26,7 +27,7 @@ interface IconButtonProps {
 
 export function IconButton({
   label,
-  icon: Icon,
+  icon,
   onPress,
   variant = 'raised',
   isForChild = false,
@@ -45,7 +46,12 @@ export function IconButton({
       style={[styles.target, isForChild && styles.childTarget, style]}
     >
       <View style={[styles.circle, variant === 'raised' && styles.raised]}>
-        <Icon color={colors[color]} size={22} strokeWidth={2.2} />
+        <StaticIcon
+          icon={icon}
+          color={colors[color]}
+          size={22}
+          strokeWidth={2.2}
+        />
       </View>
     </Touchable>
   );

@@ -37,6 +37,7 @@ export function CodeField({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCovered = useIsCovered(isInOverlay);
+  const digitCounts = { entered: code.length, total: PASSCODE_LENGTH };
 
   // A closing modal returns the focus to the button that opened it, after `autoFocus`.
   useEffect(() => {
@@ -45,20 +46,26 @@ export function CodeField({
   }, [inputRef, isCovered]);
 
   return (
-    <View style={styles.field}>
-      {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
-        <View
-          key={index}
-          style={[styles.dot, index < code.length && styles.filledDot]}
-        />
-      ))}
+    <View>
+      {/* Screen readers skip the invisible input, so the dots carry the count too. */}
+      <View
+        accessible
+        role="img"
+        aria-live="polite"
+        aria-label={t('passcode.entered', digitCounts)}
+        style={styles.field}
+      >
+        {Array.from({ length: PASSCODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.dot, index < code.length && styles.filledDot]}
+          />
+        ))}
+      </View>
       {!isCovered && (
         <TextInput
           ref={inputRef}
-          aria-label={t('passcode.field', {
-            entered: code.length,
-            total: PASSCODE_LENGTH,
-          })}
+          aria-label={t('passcode.field', digitCounts)}
           value={code}
           onChangeText={text =>
             onChange(text.replace(/\D/g, '').slice(0, PASSCODE_LENGTH))
@@ -66,6 +73,7 @@ export function CodeField({
           autoFocus
           showSoftInputOnFocus={false}
           secureTextEntry
+          keyboardType="number-pad"
           caretHidden
           contextMenuHidden
           autoComplete="off"
@@ -88,12 +96,5 @@ const useStyles = createThemedStyles(colors => ({
     width: 18,
   },
   filledDot: { backgroundColor: colors.text },
-  input: {
-    height: '100%',
-    left: 0,
-    opacity: 0,
-    position: 'absolute',
-    top: 0,
-    width: '100%',
-  },
+  input: { inset: 0, opacity: 0, position: 'absolute' },
 }));

@@ -33,6 +33,8 @@ interface LibraryGridProps {
 const MIN_CARD_WIDTHS = { narrow: 100, wide: 132 };
 const PICTURE_WIDTH_RATIO = 0.54;
 const CARD_TEXT_HEIGHT = 56;
+/** The app bar and the search field. */
+const HEADER_HEIGHT = 128;
 
 /** Search, category tabs and a virtualized grid. Fills a `Screen` that does not scroll. */
 export function LibraryGrid({
@@ -124,7 +126,9 @@ export function LibraryGrid({
         renderItem={({ item }) => (
           <View style={styles.row}>{renderRow(item)}</View>
         )}
-        initialNumToRender={Math.floor(height / cardSize.minHeight)}
+        initialNumToRender={Math.ceil(
+          (height - HEADER_HEIGHT) / (cardSize.minHeight + CARD_GAP),
+        )}
         maxToRenderPerBatch={3}
         windowSize={3}
         keyboardDismissMode="on-drag"

@@ -25,7 +25,6 @@ export interface ListRowProps {
   kind?: 'action' | 'link' | 'switch' | 'radio' | 'checkbox';
   isChecked?: boolean;
   isDestructive?: boolean;
-  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -74,7 +73,6 @@ export function ListRow({
   kind = 'action',
   isChecked = false,
   isDestructive = false,
-  isDisabled = false,
   onPress,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
@@ -88,7 +86,6 @@ export function ListRow({
       label={label}
       accessibilityHint={description}
       aria-checked={isButton ? undefined : isChecked}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}
     >

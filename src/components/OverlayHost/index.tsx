@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useOverlayStore } from '../../store/overlayStore';
 import { Toast } from '../Toast';
+import { useIsSystemUiOpen } from './useIsSystemUiOpen';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'portrait',
@@ -21,7 +22,17 @@ export function OverlayHost(): ReactNode {
   const entries = useOverlayStore(state => state.entries);
   const topEntry =
     entries.filter(entry => entry.isUrgent).at(-1) ?? entries.at(-1);
-  if (!topEntry) {
+
+  // iOS can neither present nor dismiss the modal while the camera, a picker or
+  // the share sheet is open, and React Native does not try again.
+  const [isPresented, setIsPresented] = useState(false);
+  const isChangePending = isPresented !== (topEntry !== undefined);
+  const isSystemUiOpen = useIsSystemUiOpen(isChangePending);
+  if (isChangePending && !isSystemUiOpen) {
+    setIsPresented(!isPresented);
+  }
+
+  if (!isPresented) {
     return <Toast />;
   }
   return (
@@ -31,12 +42,13 @@ export function OverlayHost(): ReactNode {
       navigationBarTranslucent
       aria-label={t('common.appName')}
       supportedOrientations={ORIENTATIONS}
-      onRequestClose={topEntry.onClose}
+      onRequestClose={() => topEntry?.onClose()}
     >
       <GestureHandlerRootView>
         {entries.map(entry => (
           <View
             key={entry.id}
+            collapsable={false}
             tabIndex={-1}
             onAccessibilityEscape={entry.onClose}
             style={entry === topEntry ? styles.visible : styles.hidden}

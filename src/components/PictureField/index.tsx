@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     flexGrow: 1,
     gap: spacing.xs,
-    minWidth: 84,
+    minWidth: '30%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 12,
   },

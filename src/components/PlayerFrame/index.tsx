@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { AppBar } from '../AppBar';
 import { LockButton } from '../LockButton';
 import { Screen } from '../Screen';
 
 interface PlayerFrameProps {
   title: string;
-  /** Leaves the player by default. */
-  onBack?(): void;
   footer?: ReactNode;
   isScrollable?: boolean;
   children: ReactNode;
@@ -16,21 +14,19 @@ interface PlayerFrameProps {
 /** The `Screen` of every player: Back, the board's name and the lock. */
 export function PlayerFrame({
   title,
-  onBack,
   ...screenProps
 }: PlayerFrameProps): ReactNode {
   const navigation = useNavigation();
-  return (
-    <Screen
-      tone="player"
-      header={
-        <AppBar
-          title={title}
-          onBack={onBack ?? navigation.goBack}
-          actions={<LockButton />}
-        />
-      }
-      {...screenProps}
-    />
+  // The same element, so that a tap in the player does not render the header.
+  const header = useMemo(
+    () => (
+      <AppBar
+        title={title}
+        onBack={navigation.goBack}
+        actions={<LockButton />}
+      />
+    ),
+    [navigation, title],
   );
+  return <Screen tone="player" header={header} {...screenProps} />;
 }

@@ -7,7 +7,7 @@ import {
   useProfiles,
 } from '../../hooks/queries/profileQueries';
 import { useUpdateSettings } from '../../hooks/queries/settingsQueries';
-import { useUnlockThen } from '../../hooks/useLock';
+import { useRunAfterUnlock } from '../../hooks/useLock';
 import { useUnlockedState } from '../../hooks/useUnlockedState';
 import { getProfileName } from '../../utils/getProfileName';
 import { ActionSheet } from '../ActionSheet';
@@ -20,7 +20,7 @@ export function ProfileSwitcher({ maxWidth }: { maxWidth: number }): ReactNode {
   const profiles = useProfiles();
   const currentProfile = useCurrentProfile();
   const { mutate: updateSettings } = useUpdateSettings();
-  const unlockThen = useUnlockThen();
+  const runAfterUnlock = useRunAfterUnlock();
   const [isOpen, setIsOpen] = useUnlockedState<true>();
 
   const name = getProfileName(currentProfile);
@@ -30,7 +30,7 @@ export function ProfileSwitcher({ maxWidth }: { maxWidth: number }): ReactNode {
         label={t('profiles.switchFrom', { name })}
         value={name}
         leading={<Avatar imageId={currentProfile.imageId} size={28} />}
-        onPress={() => unlockThen(() => setIsOpen(true))}
+        onPress={() => runAfterUnlock(() => setIsOpen(true))}
         style={{ maxWidth }}
       />
       {isOpen && (

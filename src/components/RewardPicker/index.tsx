@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getStockAudioId } from '../../domain/stockIds';
 import type { BoardItem } from '../../domain/types';
 import { useLayout } from '../../hooks/useLayout';
-import type { Speak } from '../../hooks/useVoice';
+import type { PlayVoice } from '../../hooks/useVoice';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -16,7 +16,7 @@ import { PlayerFrame } from '../PlayerFrame';
 interface RewardPickerProps {
   title: string;
   rewards: readonly BoardItem[];
-  speak: Speak;
+  playVoice: PlayVoice;
   onChoose(reward: BoardItem): void;
 }
 
@@ -24,7 +24,7 @@ interface RewardPickerProps {
 export function RewardPicker({
   title,
   rewards,
-  speak,
+  playVoice,
   onChoose,
 }: RewardPickerProps): ReactNode {
   const { t } = useTranslation();
@@ -34,11 +34,14 @@ export function RewardPicker({
     isWide ? Math.min(height * 0.26, 180) : (height * 0.36) / rewards.length,
   );
 
-  useEffect(() => speak(getStockAudioId('prompt_pick_reward')), [speak]);
+  useEffect(
+    () => playVoice(getStockAudioId('prompt_pick_reward')),
+    [playVoice],
+  );
 
   function selectReward(reward: BoardItem): void {
     setSelectedReward(reward);
-    speak(reward.audioId);
+    playVoice(reward.audioId);
   }
 
   const footer = (

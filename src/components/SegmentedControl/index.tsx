@@ -62,12 +62,12 @@ const useStyles = createThemedStyles(colors => ({
   target: {
     borderRadius: radii.md,
     flexGrow: 1,
-    minHeight: touchTargets.adult,
+    justifyContent: 'center',
     padding: spacing.xs,
   },
   segment: {
     borderRadius: radii.sm,
-    flexGrow: 1,
+    minHeight: touchTargets.adult - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: 12,
   },

@@ -63,5 +63,6 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: touchTargets.adult,
     paddingHorizontal: 10,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  // In Yoga, a growing child would stretch the button across its row.
+  value: { flexShrink: 1, marginRight: 'auto' },
 }));

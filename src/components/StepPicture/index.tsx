@@ -16,14 +16,10 @@ export function StepPicture({
   const { colors } = useTheme();
   return (
     <View>
-      <Picture
-        imageId={step.imageId}
-        size={size}
-        style={step.isSkipped ? styles.faded : undefined}
-      />
+      <Picture imageId={step.imageId} size={size} />
       {step.isSkipped && (
         <View aria-hidden style={styles.cross}>
-          <X color={colors.crossOut} size={size * 1.4} strokeWidth={1.6} />
+          <X color={colors.crossOut} size={size} strokeWidth={1.2} />
         </View>
       )}
     </View>
@@ -31,6 +27,10 @@ export function StepPicture({
 }
 
 const styles = StyleSheet.create({
-  faded: { opacity: 0.6 },
-  cross: { inset: '-20%', position: 'absolute' },
+  cross: {
+    alignItems: 'center',
+    inset: 0,
+    justifyContent: 'center',
+    position: 'absolute',
+  },
 });

@@ -5,7 +5,7 @@ import { isStepFinished } from '../../domain/schedule';
 import type { BoardItem } from '../../domain/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
-const MAX_ROOMY_STEP_COUNT = 12;
+const MAX_SPARSE_STEP_COUNT = 12;
 
 /** One segment per step, filled from the left as steps are finished. */
 export function StepProgressBar({
@@ -26,7 +26,7 @@ export function StepProgressBar({
       })}
       style={[
         styles.bar,
-        steps.length > MAX_ROOMY_STEP_COUNT && styles.denseBar,
+        steps.length > MAX_SPARSE_STEP_COUNT && styles.denseBar,
       ]}
     >
       {steps.map((step, index) => (

@@ -1,6 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
+import {
+  AccessibilityInfo,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 import { countCharacters } from '../../domain/text';
 import { recordActivity } from '../../store/activityStore';
 import {
@@ -36,6 +41,12 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCharacters(value.trim());
+
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
 
   return (
     <View style={styles.field}>
@@ -75,7 +86,7 @@ export function TextField({
         {...inputProps}
       />
       {error ? (
-        <View role="alert" aria-live="polite" style={styles.row}>
+        <View role="alert" style={styles.row}>
           <CircleAlert color={colors.danger} size={16} />
           <AppText variant="captionStrong" color="danger" style={styles.fill}>
             {error}

@@ -1,9 +1,4 @@
-import {
-  type ReactNode,
-  useEffect,
-  useLayoutEffect,
-  useSyncExternalStore,
-} from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { WaitTimer } from '../../domain/types';
 import { useBoard } from '../../hooks/queries/boardQueries';
@@ -15,12 +10,6 @@ import { type FinishContent, FinishView } from './FinishView';
 import { getFinishContent } from './getFinishContent';
 
 const COOLDOWN_MS = 800;
-const SYSTEM_UI_POLL_MS = 250;
-
-function subscribeToPoll(listener: () => void): () => void {
-  const interval = setInterval(listener, SYSTEM_UI_POLL_MS);
-  return () => clearInterval(interval);
-}
 
 function VisibleFinish({
   boardId,
@@ -49,15 +38,9 @@ function VisibleFinish({
 }
 
 export function FinishOverlay({ timer }: { timer: WaitTimer }): ReactNode {
-  const { systemUi } = useServices();
   const profileId = useCurrentProfile().id;
   const { data: content = null, isPending } = useBoard(timer.boardId);
-  // iOS refuses to present a modal while the camera or a share sheet is open.
-  const isSystemUiOpen = useSyncExternalStore(
-    subscribeToPoll,
-    systemUi.isSystemUiOpen,
-  );
-  if (isPending || isSystemUiOpen) {
+  if (isPending) {
     return null;
   }
   return (

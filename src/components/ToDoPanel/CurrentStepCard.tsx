@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { BoardItem } from '../../domain/types';
-import { useLayout } from '../../hooks/useLayout';
 import type { ScheduleActions } from '../../hooks/useScheduleActions';
 import { createThemedStyles, getCardStyle, radii } from '../../theme';
 import { Picture } from '../Picture';
@@ -15,6 +14,7 @@ interface CurrentStepCardProps {
   step: BoardItem;
   tag: string;
   pictureSize: number;
+  isRow: boolean;
   actions: ScheduleActions;
 }
 
@@ -25,26 +25,20 @@ export function CurrentStepCard({
   step,
   tag,
   pictureSize,
+  isRow,
   actions,
 }: CurrentStepCardProps): ReactNode {
   const styles = useStyles();
-  const { isShort } = useLayout();
   const hasTimer = step.durationSeconds !== null;
-  const timerControls = hasTimer && (
-    <View style={styles.timerControls}>
-      <StepTimerControls key={step.id} step={step} />
-    </View>
-  );
-  // A short window shows only the top of the card, and Start must be in sight.
   return (
     <SwipeToFinish
       step={step}
       onFinish={actions.finishStep}
       style={styles.card}
     >
-      {isShort && timerControls}
       <View style={styles.body}>
         <LargeCardFace
+          isRow={isRow}
           isCurrent
           item={step}
           tag={tag}
@@ -64,7 +58,11 @@ export function CurrentStepCard({
           <FinishButton isCurrent step={step} onFinish={actions.finishStep} />
         </View>
       </View>
-      {!isShort && timerControls}
+      {hasTimer && (
+        <View style={styles.timerControls}>
+          <StepTimerControls key={step.id} step={step} />
+        </View>
+      )}
     </SwipeToFinish>
   );
 }
@@ -79,5 +77,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   body: { flexGrow: 1 },
   finishButton: { bottom: 10, position: 'absolute', right: 10 },
-  timerControls: { padding: 10 },
+  timerControls: { padding: 10, paddingTop: 0 },
 }));

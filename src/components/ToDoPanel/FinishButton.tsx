@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BoardItem } from '../../domain/types';
 import { createThemedStyles, radii, touchTargets, useTheme } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
+import { StaticIcon } from '../StaticIcon';
 import { Touchable } from '../Touchable';
 
 interface FinishButtonProps {
@@ -29,7 +30,8 @@ export function FinishButton({
       onPress={() => onFinish(step)}
       style={[styles.button, isCurrent ? styles.current : styles.later]}
     >
-      <Check
+      <StaticIcon
+        icon={Check}
         color={isCurrent ? colors.onAccent : colors.textSecondary}
         size={isCurrent ? 40 : 30}
         strokeWidth={2.8}

@@ -6,6 +6,7 @@ import { useCurrentProfile } from '../../hooks/queries/profileQueries';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
+import { StaticIcon } from '../StaticIcon';
 import { Touchable } from '../Touchable';
 import { CURRENT_FINISH_BUTTON_SIZE } from './FinishButton';
 
@@ -15,6 +16,8 @@ interface LargeCardFaceProps {
   tag: string;
   /** Leaves room for the check mark, and highlights the tag. */
   isCurrent: boolean;
+  /** Puts the label beside the picture, for a short window. */
+  isRow?: boolean;
   onPress(item: BoardItem): void;
   /** The picture. */
   children: ReactNode;
@@ -27,6 +30,7 @@ export function LargeCardFace({
   item,
   tag,
   isCurrent,
+  isRow = false,
   onPress,
   children,
 }: LargeCardFaceProps): ReactNode {
@@ -39,9 +43,9 @@ export function LargeCardFace({
       label={getSpokenLabel(item)}
       accessibilityHint={tag}
       onPress={() => onPress(item)}
-      style={styles.face}
+      style={[styles.face, isRow && styles.rowFace]}
     >
-      <View style={styles.picture}>{children}</View>
+      <View style={!isRow && styles.picture}>{children}</View>
       <View style={[styles.tag, isCurrent && styles.currentTag]}>
         <AppText
           variant="label"
@@ -53,10 +57,12 @@ export function LargeCardFace({
       </View>
       {isVoiceEnabled && item.audioId !== null && (
         <View style={styles.speaker}>
-          <Volume2 color={colors.textSecondary} size={24} />
+          <StaticIcon icon={Volume2} color={colors.textSecondary} size={24} />
         </View>
       )}
-      <View style={isCurrent && styles.labelBesideButton}>
+      <View
+        style={isRow ? styles.rowLabel : isCurrent && styles.labelBesideButton}
+      >
         <AppText
           variant={item.label.length > LONG_LABEL_LENGTH ? 'title' : 'display'}
           align={isCurrent ? undefined : 'center'}
@@ -76,6 +82,13 @@ const useStyles = createThemedStyles(colors => ({
     padding: spacing.md,
     paddingBottom: 10,
   },
+  rowFace: {
+    alignItems: 'center',
+    flexDirection: 'row-reverse',
+    paddingRight: CURRENT_FINISH_BUTTON_SIZE + spacing.lg,
+    paddingTop: 10,
+  },
+  rowLabel: { flex: 1, paddingTop: spacing.xl },
   picture: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
   tag: {
     backgroundColor: colors.surfaceMuted,

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -19,6 +19,14 @@ interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
+/** A click moves the focus too, and so does the dialog that it closes. Neither needs a ring. */
+const POINTER_FOCUS_WINDOW_MS = 400;
+let lastPointerTimeStamp = -Infinity;
+
+function recordPointerEvent({ timeStamp }: { timeStamp: number }): void {
+  lastPointerTimeStamp = timeStamp;
+}
+
 /** The base of every control: a role, a label, press feedback and a focus ring. */
 export function Touchable({
   label,
@@ -29,8 +37,6 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const styles = useStyles();
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
-  // A mouse click also moves the focus, but needs no ring.
-  const isPointerDown = useRef(false);
 
   return (
     <Pressable
@@ -41,14 +47,14 @@ export function Touchable({
         recordActivity();
         onPress?.(event);
       }}
-      onPointerDown={() => {
-        isPointerDown.current = true;
-      }}
-      onFocus={() => setHasKeyboardFocus(!isPointerDown.current)}
-      onBlur={() => {
-        isPointerDown.current = false;
-        setHasKeyboardFocus(false);
-      }}
+      onPointerDown={recordPointerEvent}
+      onPointerUp={recordPointerEvent}
+      onFocus={({ timeStamp }) =>
+        setHasKeyboardFocus(
+          timeStamp - lastPointerTimeStamp > POINTER_FOCUS_WINDOW_MS,
+        )
+      }
+      onBlur={() => setHasKeyboardFocus(false)}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

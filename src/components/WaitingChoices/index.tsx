@@ -1,14 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoardItem } from '../../domain/types';
 import { useTimerMutation } from '../../hooks/queries/timerQueries';
-import { useTimer } from '../../hooks/useTimer';
+import { useChosenItemId } from '../../hooks/useTimer';
 import { useVoice } from '../../hooks/useVoice';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Grid } from '../Grid';
-import { PictureCard } from '../PictureCard';
+import { ChoiceCard } from './ChoiceCard';
 
 interface WaitingChoicesProps {
   boardId: string;
@@ -25,19 +25,22 @@ export function WaitingChoices({
   pictureSize,
 }: WaitingChoicesProps): ReactNode {
   const { t } = useTranslation();
-  const speak = useVoice();
-  const { chosenItemId } = useTimer(boardId);
+  const playVoice = useVoice();
+  const chosenItemId = useChosenItemId(boardId);
   const { mutate } = useTimerMutation();
   // Highlights the card at once, while the choice is being saved.
   const [pendingItemId, setPendingItemId] = useState<string | null>(null);
 
-  function chooseItem({ id, audioId }: BoardItem): void {
-    setPendingItemId(id);
-    speak(audioId);
-    mutate(timers => timers.chooseItem(boardId, id), {
-      onSettled: () => setPendingItemId(null),
-    });
-  }
+  const chooseItem = useCallback(
+    ({ id, audioId }: BoardItem) => {
+      setPendingItemId(id);
+      playVoice(audioId);
+      mutate(timers => timers.chooseItem(boardId, id), {
+        onSettled: () => setPendingItemId(null),
+      });
+    },
+    [boardId, mutate, playVoice],
+  );
 
   return (
     <View style={styles.section}>
@@ -47,14 +50,12 @@ export function WaitingChoices({
       <View role="radiogroup" aria-label={t('waiting.choicesTitle')}>
         <Grid columnCount={columnCount}>
           {choices.map(choice => (
-            <PictureCard
+            <ChoiceCard
               key={choice.id}
-              label={choice.label}
-              imageId={choice.imageId}
+              choice={choice}
               pictureSize={pictureSize}
               isSelected={choice.id === (pendingItemId ?? chosenItemId)}
-              onPress={() => chooseItem(choice)}
-              style={styles.card}
+              onChoose={chooseItem}
             />
           ))}
         </Grid>
@@ -65,5 +66,4 @@ export function WaitingChoices({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  card: { flexGrow: 1 },
 });

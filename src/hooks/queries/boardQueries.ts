@@ -1,5 +1,7 @@
 import {
   type InfiniteData,
+  type QueryKey,
+  type UnusedSkipTokenInfiniteOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -8,6 +10,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { BoardSummary, BoardWithItems } from '../../domain/types';
+import type { BoardService } from '../../services/boardService';
 import { useServices } from '../useServices';
 import { useCurrentProfile } from './profileQueries';
 import { boardKeys, historyKeys } from './queryKeys';
@@ -18,17 +21,34 @@ function flattenPages({ pages }: InfiniteData<BoardSummary[]>): BoardSummary[] {
   return pages.flat();
 }
 
-/** The current child's boards, a page at a time. */
-export function usePagedBoards(): UseInfiniteQueryResult<BoardSummary[]> {
-  const { boards } = useServices();
-  const profileId = useCurrentProfile().id;
-  return useInfiniteQuery({
+export function getPagedBoardsQuery(
+  boards: BoardService,
+  profileId: string,
+): UnusedSkipTokenInfiniteOptions<
+  BoardSummary[],
+  Error,
+  InfiniteData<BoardSummary[]>,
+  QueryKey,
+  number
+> {
+  return {
     queryKey: boardKeys.pagedList(profileId),
     queryFn: ({ pageParam }) =>
       boards.listBoards(profileId, pageParam, PAGE_SIZE),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, offset) =>
       lastPage.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+    // The page that the launch loads must last until Home mounts.
+    gcTime: Infinity,
+  };
+}
+
+/** The current child's boards, a page at a time. */
+export function usePagedBoards(): UseInfiniteQueryResult<BoardSummary[]> {
+  const { boards } = useServices();
+  const profileId = useCurrentProfile().id;
+  return useInfiniteQuery({
+    ...getPagedBoardsQuery(boards, profileId),
     select: flattenPages,
   });
 }

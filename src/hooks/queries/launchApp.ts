@@ -3,6 +3,7 @@ import type { Adapters } from '../../adapters';
 import { openServices, type Services } from '../../services';
 import { useThemeStore } from '../../store/themeStore';
 import { logError } from '../../utils/logError';
+import { getPagedBoardsQuery } from './boardQueries';
 import { profileKeys, settingsKeys } from './queryKeys';
 
 /** Opens the services and loads what the first frame needs. */
@@ -33,6 +34,9 @@ export async function launchApp(
       .removeTemporaryDirectories()
       .catch((error: unknown) => logError('removeTemporaryDirectories', error)),
   ]);
+  await queryClient.prefetchInfiniteQuery(
+    getPagedBoardsQuery(services.boards, settings.currentProfileId),
+  );
   useThemeStore.setState({ preference: settings.theme });
   return services;
 }

@@ -37,7 +37,8 @@ export function useScheduleMutations(boardId: string): ScheduleMutations {
           },
       );
     },
-    onSettled: () => queryClient.invalidateQueries({ queryKey: boardKeys.all }),
+    onError: () => queryClient.invalidateQueries({ queryKey }),
+    meta: { invalidates: [boardKeys.lists] },
   });
   const { mutate: chooseReward } = useMutation({
     mutationFn: (rewardItemId: string) =>
