@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { openPreview } from './support/openPreview';
 import { waitUntilIdle } from './support/previewPage';
 import { loadScenes } from './support/scenes';
@@ -22,16 +22,18 @@ function findViolations(page) {
   });
 }
 
-for (const scene of loadScenes()) {
-  test(`${scene.name} has no serious or critical violation in either theme`, async context => {
-    const page = await openPreview(context);
-    await scene.prepare(page);
-    await page.evaluate(axe.source);
+describe('axe-core', { concurrency: 2 }, () => {
+  for (const scene of loadScenes()) {
+    test(`${scene.name} has no serious or critical violation in either theme`, async context => {
+      const page = await openPreview(context);
+      await scene.prepare(page);
+      await page.evaluate(axe.source);
 
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      await waitUntilIdle(page);
-      assert.deepEqual(await findViolations(page), []);
-    }
-  });
-}
+      for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        await waitUntilIdle(page);
+        assert.deepEqual(await findViolations(page), []);
+      }
+    });
+  }
+});

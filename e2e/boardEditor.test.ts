@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { findControl, pressControls } from './support/controls';
 import { openPreview } from './support/openPreview';
 import { reloadPreview, seedPreview } from './support/previewPage';
 
 const ROW_HEIGHT = 86;
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openEditor(page, stepCount) {
   await seedPreview(
@@ -24,8 +21,8 @@ async function openEditor(page, stepCount) {
     },
     stepCount,
   );
-  await clickButton(page, 'Options for Morning');
-  await clickButton(page, 'Edit');
+  await pressControls(page, 'Options for Morning');
+  await pressControls(page, 'Edit');
 }
 
 async function dragRow(page, label, targetLabel) {
@@ -61,10 +58,10 @@ test('a step dragged with the mouse keeps its new position after a reload', asyn
 
   await dragRow(page, 'Step 3', 'Step 1');
   await waitUntilOrdered(page, [3, 1, 2]);
-  await clickButton(page, 'Save');
+  await pressControls(page, 'Save');
   await page.getByRole('button', { name: 'Options for Morning' }).waitFor();
   await reloadPreview(page);
-  await clickButton(page, 'Morning');
+  await pressControls(page, 'Morning');
 
   await waitUntilOrdered(page, [3, 1, 2]);
 });
@@ -72,7 +69,7 @@ test('a step dragged with the mouse keeps its new position after a reload', asyn
 test('steps can be dragged repeatedly in a scrolled list', async context => {
   const page = await openPreview(context);
   await openEditor(page, 20);
-  await page.getByRole('button', { name: 'Step 1', exact: true }).hover();
+  await findControl(page, 'Step 1').hover();
   await page.mouse.wheel(0, 7 * ROW_HEIGHT);
   await page.waitForFunction(
     () =>
@@ -92,7 +89,7 @@ test('a click on a handle leaves the rows usable', async context => {
   await openEditor(page, 3);
 
   await page.getByTestId('drag-handle-Step 2').click();
-  await clickButton(page, 'Step 1');
+  await pressControls(page, 'Step 1');
 
   assert.equal(
     await page.getByRole('textbox', { name: 'Label' }).inputValue(),
@@ -106,7 +103,7 @@ test('a blank name is scrolled into view with its message', async context => {
   await page.getByRole('textbox', { name: 'Name' }).fill('');
   await page.getByText('Add a reward').scrollIntoViewIfNeeded();
 
-  await clickButton(page, 'Save');
+  await pressControls(page, 'Save');
 
   await page.waitForFunction(
     () =>

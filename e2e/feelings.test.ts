@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { pressControls } from './support/controls';
 import { openPreview } from './support/openPreview';
 import { loadSampleBoards } from './support/previewPage';
 
@@ -18,9 +19,7 @@ function measureOverflow(page) {
 test('the stock scale needs no scrolling', async context => {
   const page = await openPreview(context);
   await loadSampleBoards(page);
-  await page
-    .getByRole('button', { name: 'Quick check-in', exact: true })
-    .click();
+  await pressControls(page, 'Quick check-in');
 
   for (const [width, height] of [
     [360, 740],

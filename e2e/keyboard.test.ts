@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getNamePattern } from './support/controls';
 import { PASSCODE, typeCode } from './support/lock';
 import { openPreview } from './support/openPreview';
 import { loadSampleBoards, waitUntilIdle } from './support/previewPage';
@@ -14,7 +15,9 @@ async function focusControl(page, label) {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
     await page.keyboard.press('Tab');
     if (
-      (await page.evaluate(() => document.activeElement.ariaLabel)) === label
+      getNamePattern(label).test(
+        await page.evaluate(() => document.activeElement.ariaLabel),
+      )
     ) {
       return;
     }
@@ -79,7 +82,7 @@ test('a finished step is put back by keyboard', async context => {
     'Morning routine',
     'Finish Wake up',
     'Change of plan',
-    'Put back in To Do: Wake up',
+    'Wake up, Put back in To Do',
   );
 
   await page.getByRole('button', { name: 'Finish Wake up' }).waitFor();

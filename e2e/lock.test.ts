@@ -1,4 +1,5 @@
 import { test } from 'node:test';
+import { pressControls } from './support/controls';
 import { openKeypad, PASSCODE, seedPasscode, typeCode } from './support/lock';
 import { openPreview } from './support/openPreview';
 import { controlPhone, waitUntilIdle } from './support/previewPage';
@@ -7,7 +8,7 @@ test('the keypad takes keyboard digits and Backspace after a mouse click on a ke
   const page = await openPreview(context);
   await seedPasscode(page);
   await openKeypad(page);
-  await page.getByRole('button', { name: '2', exact: true }).click();
+  await pressControls(page, '2');
   await typeCode(page, '49');
   await page.keyboard.press('Backspace');
   await typeCode(page, '68');

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { pressControls } from './support/controls';
 import { openPreview } from './support/openPreview';
 import { loadSampleBoards, seedPreview } from './support/previewPage';
 
@@ -42,13 +43,13 @@ function loadSchedule(page, name, labels, stepCount = labels.length) {
 /** Prints through the app. Returns a page with the HTML that the PDF renderer received. */
 async function openPrintout(page, boardName, layout, paper) {
   await page.getByRole('button', { name: `Options for ${boardName}` }).click();
-  await page.getByRole('button', { name: 'Print', exact: true }).click();
+  await pressControls(page, 'Print');
   await page.getByRole('radio', { name: layout }).click();
   await page.getByRole('radio', { name: paper }).click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save to Files' }).click();
   const html = await readFile(await (await download).path(), 'utf8');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressControls(page, 'Back');
 
   const printout = await page.context().newPage();
   await printout.emulateMedia({ media: 'print' });

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { findControl } from './support/controls';
 import { openPreview } from './support/openPreview';
 import { reloadPreview } from './support/previewPage';
 import { finishSteps, openSchedule } from './support/seedSchedule';
 
 async function swipeCard(page, label, distance) {
-  const card = await page
-    .getByRole('button', { name: label, exact: true })
-    .boundingBox();
+  const card = await findControl(page, label).boundingBox();
   const startX = card.x + 40;
   const y = card.y + card.height / 2;
   await page.mouse.move(startX, y);

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { pressControls } from './controls';
 import type { VisibleStepCount } from '../../src/domain/types';
 import { seedPreview } from './previewPage';
 
@@ -40,7 +41,7 @@ export async function openSchedule(
     },
     { ...seed, name },
   );
-  await page.getByRole('button', { name, exact: true }).click();
+  await pressControls(page, name);
 }
 
 /** Taps the current step's check mark `stepCount` times, past the tap guard. */

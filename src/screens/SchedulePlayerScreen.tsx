@@ -24,7 +24,7 @@ import type { BoardWithItems } from '../domain/types';
 import { useDailyResetPolling } from '../hooks/useDailyResetPolling';
 import { useLayout } from '../hooks/useLayout';
 import { useScheduleActions } from '../hooks/useScheduleActions';
-import { useVoice } from '../hooks/useVoice';
+import { type PlayVoice, useVoice } from '../hooks/useVoice';
 
 export function SchedulePlayerScreen({
   board,
@@ -80,7 +80,7 @@ export function SchedulePlayerScreen({
   }, [currentStep?.id, dayStart]);
 
   // The picker's effects run before the one above, so they too are silent on a daily reset.
-  const speakInPicker = useCallback<typeof speak>(
+  const speakInPicker = useCallback<PlayVoice>(
     (...audioIds) => {
       if (spokenDayStart.current === dayStart) {
         playVoice(...audioIds);

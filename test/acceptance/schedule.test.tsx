@@ -35,7 +35,7 @@ function buildRewardSchedule(rewardKeys, options = {}) {
 
 async function markNotToday(label) {
   await pressButton('Change of plan');
-  await pressButton(`Mark “Not today”: ${label}`);
+  await pressButton(`${label}, Mark “Not today”`);
 }
 
 async function resetSchedule() {
@@ -214,7 +214,7 @@ describe('change of plan', () => {
 
     expect(getStepLabels('to-do')).toEqual([
       'Wake up',
-      'Breakfast, not today',
+      'Breakfast, Not today',
       'Brush teeth',
     ]);
     expect(screen.getByText('Breakfast')).toHaveStyle({

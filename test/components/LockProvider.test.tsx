@@ -200,7 +200,7 @@ describe('an adult action in a player', () => {
     await pressButton('Morning routine');
     await pressButton('Change of plan');
     const { writeCount } = app.phone.database;
-    await pressButton('Mark “Not today”: Breakfast');
+    await pressButton('Breakfast, Mark “Not today”');
     expect(queryKeypad()).toBeOnTheScreen();
     await app.pressBack();
     expect(queryKeypad()).toBeNull();

@@ -36,7 +36,7 @@ test('a board that stays open is reset after 03:00', async () => {
   ]);
 });
 
-test('the reset does not playVoice the first step', async () => {
+test('the reset does not speak the first step', async () => {
   const app = await renderBeforeReset();
   await finishSteps(app, 'Wake up');
 

@@ -27,7 +27,7 @@ describe('patterns', () => {
     await renderHistory([{ size: 4 }, { size: 5 }, SAD]);
 
     expect(screen.getByText('Average size 3.7 of 5')).toBeOnTheScreen();
-    expect(await findButton('Angry, 2 times, size 4.5 of 5')).toBeOnTheScreen();
+    expect(await findButton('Angry, size 4.5 of 5, 2 times')).toBeOnTheScreen();
   });
 
   test('30 days counts what 7 days leaves out', async () => {

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
+import { pressControls } from '../../support/controls';
 import {
   controlPhone,
   loadSampleBoards,
@@ -10,27 +11,23 @@ import type { Scene } from '../../support/scenes';
 const FIXTURE_DIRECTORY = join(__dirname, '../../../test/fixtures/archives');
 const LONGEST_NAME = 'Wwwwwwwwwwwwwwwwwwwwwwwwwwwwww and swims';
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openBoardAction(
   page: Page,
   boardName: string,
   action: 'Share' | 'Print',
 ): Promise<void> {
-  await clickButton(page, `Options for ${boardName}`);
-  await clickButton(page, action);
+  await pressControls(page, `Options for ${boardName}`);
+  await pressControls(page, action);
 }
 
 async function openBackup(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, 'Backup all');
+  await pressControls(page, 'Backup all');
 }
 
 async function chooseFixture(page: Page, fileName: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Import a board');
+  await pressControls(page, 'Import a board');
   await (await fileChooser).setFiles(join(FIXTURE_DIRECTORY, fileName));
 }
 
@@ -80,7 +77,7 @@ export const scenes: Scene[] = [
       await controlPhone(page, phone =>
         phone.fileExchange.failNext('saveFile'),
       );
-      await clickButton(page, 'Save to Files');
+      await pressControls(page, 'Save to Files');
     },
   },
   { name: 'backup-empty', prepare: openBackup },
@@ -93,7 +90,7 @@ export const scenes: Scene[] = [
         phone.zipArchiver.createZip = (_source, _target, onProgress) =>
           new Promise(() => onProgress(0.4));
       });
-      await clickButton(page, 'Share');
+      await pressControls(page, 'Share');
     },
   },
   {
@@ -101,7 +98,7 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await loadFamily(page);
       await openBackup(page);
-      await clickButton(page, 'Back up: All children');
+      await pressControls(page, 'Back up: All children');
     },
   },
   {
@@ -124,7 +121,7 @@ export const scenes: Scene[] = [
       await loadFamily(page);
       await openBackup(page);
       const download = page.waitForEvent('download');
-      await clickButton(page, 'Save to Files');
+      await pressControls(page, 'Save to Files');
       await download;
       await controlPhone(page, ({ fileExchange }) =>
         fileExchange.savedFiles.forEach(file => fileExchange.openFile(file)),
@@ -142,7 +139,7 @@ export const scenes: Scene[] = [
       await chooseFixture(page, 'valid_minimal.cwboard');
       await page.getByText('Swim lesson').waitFor();
       await controlPhone(page, phone => phone.setStorageFull(true));
-      await clickButton(page, 'Import');
+      await pressControls(page, 'Import');
     },
   },
   {

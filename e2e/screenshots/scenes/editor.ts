@@ -1,13 +1,10 @@
 import type { Page } from 'playwright-core';
+import { pressControls } from '../../support/controls';
 import { loadSampleBoards } from '../../support/previewPage';
 import type { Scene } from '../../support/scenes';
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openNewBoard(page: Page): Promise<void> {
-  await clickButton(page, 'New board');
+  await pressControls(page, 'New board');
 }
 
 async function chooseSchedule(page: Page): Promise<void> {
@@ -18,13 +15,13 @@ async function chooseSchedule(page: Page): Promise<void> {
 async function createEmptySchedule(page: Page): Promise<void> {
   await chooseSchedule(page);
   await page.getByRole('textbox', { name: 'Name' }).fill('Swimming day');
-  await clickButton(page, 'Create board');
+  await pressControls(page, 'Create board');
 }
 
 async function editSampleBoard(page: Page, name: string): Promise<void> {
   await loadSampleBoards(page);
-  await clickButton(page, `Options for ${name}`);
-  await clickButton(page, 'Edit');
+  await pressControls(page, `Options for ${name}`);
+  await pressControls(page, 'Edit');
 }
 
 export const scenes: Scene[] = [
@@ -33,14 +30,14 @@ export const scenes: Scene[] = [
     name: 'editor-new-board-blank-name',
     prepare: async page => {
       await chooseSchedule(page);
-      await clickButton(page, 'Create board');
+      await pressControls(page, 'Create board');
     },
   },
   {
     name: 'editor-ready-made-preview',
     prepare: async page => {
       await openNewBoard(page);
-      await clickButton(page, 'Bedtime');
+      await pressControls(page, 'Bedtime');
     },
   },
   { name: 'editor-schedule-empty', prepare: createEmptySchedule },
@@ -56,7 +53,7 @@ export const scenes: Scene[] = [
     name: 'editor-waiting-picture',
     prepare: async page => {
       await editSampleBoard(page, 'Waiting for dinner');
-      await clickButton(page, 'Finish picture');
+      await pressControls(page, 'Finish picture');
     },
   },
   {
@@ -70,14 +67,14 @@ export const scenes: Scene[] = [
     name: 'editor-item-new',
     prepare: async page => {
       await createEmptySchedule(page);
-      await clickButton(page, 'New step');
+      await pressControls(page, 'New step');
     },
   },
   {
     name: 'editor-item-renamed',
     prepare: async page => {
       await editSampleBoard(page, 'Morning routine');
-      await clickButton(page, 'Brush teeth');
+      await pressControls(page, 'Brush teeth');
       await page
         .getByRole('textbox', { name: 'Label' })
         .fill('Brush teeth with the blue one');

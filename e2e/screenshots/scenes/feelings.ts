@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { findControl } from '../../support/controls';
 import {
   controlPhone,
   loadSampleBoards,
@@ -10,18 +11,12 @@ const TAP_GUARD_MS = 500;
 const SIZE_STEP = ['How I feel', 'Angry', 'Next', 'Big, 4 of 5'];
 const SCALE = ['Quick check-in', 'Angry', 'Big, 4 of 5'];
 
-async function pressControls(
+async function pressSlowly(
   page: Page,
   names: (string | RegExp)[],
 ): Promise<void> {
   for (const name of names) {
-    const options = { name, exact: true };
-    await page
-      .getByRole('button', options)
-      .or(page.getByRole('radio', options))
-      .or(page.getByRole('tab', options))
-      .last()
-      .click();
+    await findControl(page, name).click();
     await page.waitForTimeout(TAP_GUARD_MS);
   }
 }
@@ -65,7 +60,7 @@ function createScene(
     name,
     async prepare(page) {
       await loadData(page);
-      await pressControls(page, controlNames);
+      await pressSlowly(page, controlNames);
     },
   };
 }
@@ -91,7 +86,7 @@ export const scenes: Scene[] = [
     loadWithFullStorage,
   ),
   createScene('feelings-longest-labels', ['scale'], loadLongestLabels),
-  { name: 'history-empty', prepare: page => pressControls(page, ['History']) },
+  { name: 'history-empty', prepare: page => pressSlowly(page, ['History']) },
   createScene('history-week', ['History']),
   createScene('history-month', ['History', '30 days']),
   createScene('history-feeling', ['History', '30 days', /^Worried, \d+ times/]),

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { pressControls } from '../../support/controls';
 import {
   controlPhone,
   loadSampleBoards,
@@ -25,15 +26,6 @@ async function seedFamily(page: Page): Promise<void> {
   );
 }
 
-async function pressButtons(
-  page: Page,
-  ...names: (string | RegExp)[]
-): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).last().click();
-  }
-}
-
 /** A scene that starts on the Home of a family with two children. */
 function createFamilyScene(
   name: string,
@@ -43,7 +35,7 @@ function createFamilyScene(
     name,
     async prepare(page) {
       await seedFamily(page);
-      await pressButtons(page, ...buttonNames);
+      await pressControls(page, ...buttonNames);
     },
   };
 }
@@ -107,7 +99,7 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await loadSampleBoards(page);
       await controlPhone(page, phone => phone.setStorageFull(true));
-      await pressButtons(page, BOARD_MENU, 'Duplicate');
+      await pressControls(page, BOARD_MENU, 'Duplicate');
     },
   },
 ];

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { pressControls } from '../../support/controls';
 import {
   openKeypad,
   PASSCODE,
@@ -31,7 +32,7 @@ function seedReset(page: Page, elapsedMs: number): Promise<void> {
 async function openSettings(page: Page, rowName?: string): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
   if (rowName) {
-    await page.getByLabel(rowName, { exact: true }).click();
+    await pressControls(page, rowName);
   }
 }
 

@@ -73,7 +73,7 @@ export const scenes: Scene[] = [
       for (const label of ['Wake up', 'Brush teeth']) {
         await page.getByRole('button', { name: 'Change of plan' }).click();
         await page
-          .getByRole('button', { name: `Mark “Not today”: ${label}` })
+          .getByRole('button', { name: `${label}, Mark “Not today”` })
           .click();
       }
     },

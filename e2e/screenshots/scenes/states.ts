@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { pressControls } from '../../support/controls';
 import {
   controlPhone,
   loadSampleBoards,
@@ -39,7 +40,7 @@ const queryScenes = Object.entries(SCREEN_BUTTONS).flatMap(
       async prepare(page) {
         await loadSampleBoards(page);
         await causeFault(page);
-        await page.getByLabel(label, { exact: true }).click();
+        await pressControls(page, label);
       },
     })),
 );
@@ -64,7 +65,7 @@ export const scenes: Scene[] = [
         console.error = console.info;
         database.query("UPDATE board_items SET imageId = x'00'");
       });
-      await page.getByLabel('Morning routine', { exact: true }).click();
+      await pressControls(page, 'Morning routine');
     },
   },
 ];

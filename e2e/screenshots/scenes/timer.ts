@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { findControl, pressControls } from '../../support/controls';
 import { controlPhone, seedPreview } from '../../support/previewPage';
 import type { Scene } from '../../support/scenes';
 
@@ -11,10 +12,6 @@ interface WaitingSetup {
 
 const BOARD_NAME = 'At the doctor';
 const COOLDOWN_MS = 600;
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function advanceClock(page: Page, durationMs: number): Promise<void> {
   return controlPhone(
@@ -60,11 +57,11 @@ async function openWaitingBoard(
     },
     { ...setup, name: BOARD_NAME },
   );
-  await pressButton(page, BOARD_NAME);
+  await pressControls(page, BOARD_NAME);
 }
 
 async function startWaiting(page: Page): Promise<void> {
-  await pressButton(page, 'Start');
+  await pressControls(page, 'Start');
   await page.getByRole('button', { name: 'Pause' }).waitFor();
   await advanceInBackground(page, 100_000);
 }
@@ -77,8 +74,8 @@ async function startStepTimer(page: Page): Promise<void> {
       items: items.map(item => ({ ...item, durationSeconds: 120 })),
     });
   });
-  await pressButton(page, 'Morning');
-  await pressButton(page, 'Start timer');
+  await pressControls(page, 'Morning');
+  await pressControls(page, 'Start timer');
   await page.getByRole('button', { name: 'Pause' }).waitFor();
 }
 
@@ -91,7 +88,7 @@ function denyAlerts(page: Page): Promise<void> {
 
 async function openTimerSound(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, 'Timer sound');
+  await pressControls(page, 'Timer sound');
 }
 
 export const scenes: Scene[] = [
@@ -113,7 +110,7 @@ export const scenes: Scene[] = [
       });
       await startWaiting(page);
       await advanceClock(page, COOLDOWN_MS);
-      await pressButton(page, 'Pause');
+      await pressControls(page, 'Pause');
     },
   },
   {
@@ -132,7 +129,7 @@ export const scenes: Scene[] = [
     name: 'waiting-duration',
     prepare: async page => {
       await openWaitingBoard(page);
-      await pressButton(page, /^Change the time/);
+      await pressControls(page, /^Change the time/);
     },
   },
   {
@@ -184,7 +181,7 @@ export const scenes: Scene[] = [
     prepare: async page => {
       await startStepTimer(page);
       await advanceInBackground(page, 120_000);
-      await page.getByRole('button', { name: 'Done', exact: true }).waitFor();
+      await findControl(page, 'Done').waitFor();
     },
   },
   { name: 'timer-sound', prepare: openTimerSound },

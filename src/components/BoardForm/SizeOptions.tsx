@@ -11,8 +11,8 @@ import {
 import { useOpenBoardItemEditor } from '../../hooks/useOpenBoardItemEditor';
 import { updateBoardOptions } from '../../store/draftStore';
 import { radii, useTheme } from '../../theme';
-import { AppText } from '../AppText';
 import { Banner } from '../Banner';
+import { Illustration } from '../Illustration';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
@@ -21,10 +21,27 @@ import { getAudioDetail } from './getAudioDetail';
 
 const SIZE_LEVEL_COUNTS = [3, 5] as const;
 
+const SMALLEST_FACE_SIZE = 14;
+const FACE_SIZE_STEP = 5;
+
 export function SizeOptions({ values }: { values: BoardValues }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openItemEditor = useOpenBoardItemEditor();
+  function renderSwatch(levelIndex: number): ReactNode {
+    const size = SMALLEST_FACE_SIZE + levelIndex * FACE_SIZE_STEP;
+    return (
+      <View
+        style={[
+          styles.swatch,
+          { backgroundColor: colors.sizeLevels[levelIndex] },
+        ]}
+      >
+        <Illustration imageKey="happy" size={size} />
+      </View>
+    );
+  }
+
   return (
     <Section title={t('boardEditor.sizes.title')}>
       <SegmentedControl
@@ -49,21 +66,7 @@ export function SizeOptions({ values }: { values: BoardValues }): ReactNode {
             kind="link"
             title={item.label === '' ? String(index + 1) : item.label}
             description={getAudioDetail(item.audioId).text}
-            leading={
-              <View
-                style={[
-                  styles.number,
-                  {
-                    backgroundColor:
-                      colors.sizeLevels[values.items.size.indexOf(item)],
-                  },
-                ]}
-              >
-                <AppText variant="label" color="onTile">
-                  {index + 1}
-                </AppText>
-              </View>
-            }
+            leading={renderSwatch(values.items.size.indexOf(item))}
             onPress={() => openItemEditor(item)}
           />
         ))}
@@ -73,7 +76,7 @@ export function SizeOptions({ values }: { values: BoardValues }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  number: {
+  swatch: {
     alignItems: 'center',
     borderRadius: radii.md,
     justifyContent: 'center',

@@ -1,16 +1,14 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { BoardSummary } from '../../domain/types';
-import { createThemedStyles, getCardStyle, spacing } from '../../theme';
-import { getBoardStatus } from '../../utils/getBoardStatus';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { BoardThumbnail } from '../BoardThumbnail';
 import { BoardTypeIcon } from '../BoardTypeIcon';
 import { IconButton } from '../IconButton';
-import { TimerStatus } from '../TimerStatus';
-import { Touchable } from '../Touchable';
+import { BoardButton } from './BoardButton';
 
 export interface BoardCardActions {
   onOpen(board: BoardSummary): void;
@@ -37,20 +35,13 @@ export const BoardCard = memo(function BoardCardContent({
   onShowMenu,
 }: BoardCardProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const status = getBoardStatus(board);
 
   return (
     <View style={{ width }}>
-      <Touchable
-        role="button"
-        label={board.name}
-        accessibilityHint={status}
-        accessibilityActions={[{ name: 'edit', label: t('common.edit') }]}
-        onAccessibilityAction={() => onEdit(board)}
-        onPress={() => onOpen(board)}
-        onLongPress={() => onEdit(board)}
-        style={styles.card}
+      <BoardButton
+        board={board}
+        onOpen={() => onOpen(board)}
+        onEdit={() => onEdit(board)}
       >
         <BoardThumbnail
           type={board.type}
@@ -59,13 +50,10 @@ export const BoardCard = memo(function BoardCardContent({
           style={{ height: tileHeight }}
         />
         <BoardTypeIcon type={board.type} style={styles.typeIcon} />
-        <View style={styles.texts}>
-          <AppText variant="label" numberOfLines={3}>
-            {board.name}
-          </AppText>
-          <TimerStatus boardId={board.id} idleText={status} />
-        </View>
-      </Touchable>
+        <AppText variant="label" numberOfLines={3} style={styles.name}>
+          {board.name}
+        </AppText>
+      </BoardButton>
       {!isLocked && (
         <IconButton
           variant="plain"
@@ -80,14 +68,12 @@ export const BoardCard = memo(function BoardCardContent({
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
-  card: { ...getCardStyle(colors), flexGrow: 1, padding: 5 },
+const styles = StyleSheet.create({
   typeIcon: { left: 10, position: 'absolute', top: 10 },
-  texts: {
-    gap: 1,
-    paddingBottom: spacing.xs + 2,
+  name: {
+    paddingBottom: 1,
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.sm,
   },
   menuButton: { position: 'absolute', right: 2, top: 2 },
-}));
+});

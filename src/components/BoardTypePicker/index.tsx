@@ -37,7 +37,7 @@ export function BoardTypePicker({
             key={type}
             role="radio"
             label={t(`boardTypes.${type}`)}
-            accessibilityHint={t(`newBoard.purposes.${type}`)}
+            detail={t(`newBoard.purposes.${type}`)}
             aria-checked={type === selectedType}
             onPress={() => onSelect(type)}
             style={[styles.tile, type === selectedType && styles.selected]}

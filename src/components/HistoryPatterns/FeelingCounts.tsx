@@ -56,8 +56,8 @@ export function FeelingCounts({
         role="button"
         label={[
           name,
-          t('history.timeCount', { count: feeling.entryCount }),
           sizeText,
+          t('history.timeCount', { count: feeling.entryCount }),
         ].join(', ')}
         onPress={() => onOpenFeeling(feeling)}
         style={styles.row}

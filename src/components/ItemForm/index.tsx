@@ -87,6 +87,15 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
     }
   }
 
+  function setPicture(imageId: string): void {
+    // A photo can arrive after the adult has left this item and opened another.
+    if (useDraftStore.getState().item?.initialValues === initialValues) {
+      updateItemValues(current =>
+        changePicture(current, imageId, getStockLabel),
+      );
+    }
+  }
+
   return (
     <EditorFrame
       title={t(
@@ -142,11 +151,7 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
                   <PictureField
                     draftKey="item"
                     onBeforeCapture={persistDrafts}
-                    onChange={imageId =>
-                      updateItemValues(current =>
-                        changePicture(current, imageId, getStockLabel),
-                      )
-                    }
+                    onChange={setPicture}
                   />
                 </Section>
               )}

@@ -15,8 +15,6 @@ import { Touchable } from '../Touchable';
 
 export interface ListRowProps {
   title: string;
-  /** What a screen reader says, when `title` alone does not name the action. */
-  label?: string;
   description?: string;
   icon?: LucideIcon;
   /** Replaces the icon, for example with a `Picture`. */
@@ -66,7 +64,6 @@ function RowIndicator({
 /** A row of a settings section or a sheet. The whole row is the control. */
 export function ListRow({
   title,
-  label = title,
   description,
   icon: Icon,
   leading,
@@ -83,8 +80,8 @@ export function ListRow({
   return (
     <Touchable
       role={isButton ? 'button' : kind}
-      label={label}
-      accessibilityHint={description}
+      label={title}
+      detail={description}
       aria-checked={isButton ? undefined : isChecked}
       onPress={() => onPress()}
       style={styles.row}

@@ -61,6 +61,8 @@ export function Screen({
         )}
         {isScrollable ? (
           <ScrollView
+            // Lets the arrow keys scroll a page that has only text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.scrollContent,

@@ -92,7 +92,7 @@ export function SortableRow({
       <Touchable
         role="button"
         label={title}
-        accessibilityHint={details.map(({ text }) => text).join(', ')}
+        detail={details.map(({ text }) => text).join(', ')}
         accessibilityActions={menuActions.map(action => ({
           name: action.title,
           label: action.title,

@@ -29,7 +29,6 @@ export function ChangeOfPlan({ steps, actions }: ChangeOfPlanProps): ReactNode {
     return {
       title,
       description,
-      label: `${description}: ${title}`,
       leading: <StepPicture step={step} size={44} />,
       onPress: () =>
         isFinished ? actions.undoStep(step) : actions.skipStep(step),

@@ -38,14 +38,39 @@ export function LargeCardFace({
   const { colors } = useTheme();
   const { isVoiceEnabled } = useCurrentProfile();
   return (
-    <Touchable
-      role="button"
-      label={getSpokenLabel(item)}
-      accessibilityHint={tag}
-      onPress={() => onPress(item)}
-      style={[styles.face, isRow && styles.rowFace]}
-    >
-      <View style={!isRow && styles.picture}>{children}</View>
+    <>
+      <Touchable
+        role="button"
+        // With a ring inside, the name must follow its countdown.
+        label={
+          isCurrent && item.durationSeconds !== null
+            ? null
+            : getSpokenLabel(item)
+        }
+        onPress={() => onPress(item)}
+        style={[styles.face, isRow && styles.rowFace]}
+      >
+        <View style={!isRow && styles.picture}>{children}</View>
+        {isVoiceEnabled && item.audioId !== null && (
+          <View style={styles.speaker}>
+            <StaticIcon icon={Volume2} color={colors.textSecondary} size={24} />
+          </View>
+        )}
+        <View
+          style={
+            isRow ? styles.rowLabel : isCurrent && styles.labelBesideButton
+          }
+        >
+          <AppText
+            variant={
+              item.label.length > LONG_LABEL_LENGTH ? 'title' : 'display'
+            }
+            align={isCurrent ? undefined : 'center'}
+          >
+            {item.label}
+          </AppText>
+        </View>
+      </Touchable>
       <View style={[styles.tag, isCurrent && styles.currentTag]}>
         <AppText
           variant="label"
@@ -55,22 +80,7 @@ export function LargeCardFace({
           {tag}
         </AppText>
       </View>
-      {isVoiceEnabled && item.audioId !== null && (
-        <View style={styles.speaker}>
-          <StaticIcon icon={Volume2} color={colors.textSecondary} size={24} />
-        </View>
-      )}
-      <View
-        style={isRow ? styles.rowLabel : isCurrent && styles.labelBesideButton}
-      >
-        <AppText
-          variant={item.label.length > LONG_LABEL_LENGTH ? 'title' : 'display'}
-          align={isCurrent ? undefined : 'center'}
-        >
-          {item.label}
-        </AppText>
-      </View>
-    </Touchable>
+    </>
   );
 }
 
@@ -96,6 +106,7 @@ const useStyles = createThemedStyles(colors => ({
     left: 12,
     paddingHorizontal: 14,
     paddingVertical: 5,
+    pointerEvents: 'none',
     position: 'absolute',
     top: 12,
   },

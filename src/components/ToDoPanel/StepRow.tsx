@@ -28,13 +28,16 @@ export const StepRow = memo(function StepRowContent({
   const styles = useStyles();
   const label = getSpokenLabel(step);
   const duration =
-    step.durationSeconds === null ? null : formatDuration(step.durationSeconds);
+    step.durationSeconds === null
+      ? undefined
+      : formatDuration(step.durationSeconds);
   const caption = step.isSkipped ? t('schedule.notToday') : duration;
 
   const face = (
     <Touchable
       role="button"
-      label={step.isSkipped ? t('schedule.skippedStep', { label }) : label}
+      label={label}
+      detail={caption}
       onPress={() => actions.speakItem(step)}
       style={styles.face}
     >
@@ -47,7 +50,7 @@ export const StepRow = memo(function StepRowContent({
         >
           {step.label}
         </AppText>
-        {caption !== null && (
+        {caption !== undefined && (
           <AppText variant="captionStrong" color="textSecondary">
             {caption}
           </AppText>

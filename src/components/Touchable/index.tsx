@@ -12,8 +12,10 @@ interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'role' | 'onFocus' | 'onBlur'
 > {
-  /** What a screen reader says. */
-  label: string;
+  /** What a screen reader says. Null lets the text inside name the control. */
+  label: string | null;
+  /** The visible text that follows the label. It becomes part of the name. */
+  detail?: string;
   role: 'button' | 'link' | 'tab' | 'radio' | 'checkbox' | 'switch';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -30,6 +32,7 @@ function recordPointerEvent({ timeStamp }: { timeStamp: number }): void {
 /** The base of every control: a role, a label, press feedback and a focus ring. */
 export function Touchable({
   label,
+  detail,
   style,
   disabled,
   onPress,
@@ -40,7 +43,7 @@ export function Touchable({
 
   return (
     <Pressable
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : (label ?? undefined)}
       disabled={disabled}
       onPress={event => {
         // A screen reader or the Enter key presses without a touch.
