@@ -45,7 +45,7 @@ function waitUntilOrdered(page, numbers) {
     expected =>
       [...document.querySelectorAll('[aria-label^="Step "]')]
         .filter(element => element.checkVisibility())
-        .map(element => element.getAttribute('aria-label'))
+        .map(element => element.ariaLabel.split(',')[0])
         .join()
         .includes(expected),
     numbers.map(number => `Step ${number}`).join(),
@@ -73,7 +73,7 @@ test('steps can be dragged repeatedly in a scrolled list', async context => {
   await page.mouse.wheel(0, 7 * ROW_HEIGHT);
   await page.waitForFunction(
     () =>
-      document.querySelector('[aria-label="Step 9"]').getBoundingClientRect()
+      document.querySelector('[aria-label^="Step 9,"]').getBoundingClientRect()
         .top < 300,
   );
 

@@ -9,11 +9,11 @@ const CHROMEBOOK = { viewport: { width: 1366, height: 768 } };
 const MAX_TAB_COUNT = 150;
 const TAP_GUARD_MS = 550;
 
-/** Presses Tab until the control named `label` has the focus. */
-async function focusControl(page, label) {
+/** Presses `key` until the control named `label` has the focus. */
+async function focusControl(page, label, key = 'Tab') {
   await waitUntilIdle(page);
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
-    await page.keyboard.press('Tab');
+    await page.keyboard.press(key);
     if (
       getNamePattern(label).test(
         await page.evaluate(() => document.activeElement.ariaLabel),
@@ -22,7 +22,7 @@ async function focusControl(page, label) {
       return;
     }
   }
-  assert.fail(`${MAX_TAB_COUNT} presses of Tab did not reach "${label}"`);
+  assert.fail(`${MAX_TAB_COUNT} presses of ${key} did not reach "${label}"`);
 }
 
 async function pressControls(page, ...labels) {
@@ -59,14 +59,9 @@ test('a schedule is built, reordered and finished by keyboard', async context =>
   const page = await openPreview(context, CHROMEBOOK);
   await pressControls(page, 'New board', 'Schedule');
   await typeIntoField(page, 'Name', 'Morning');
-  await pressControls(
-    page,
-    'Create board',
-    'Library',
-    'Wake up',
-    'Breakfast',
-    'Add 2',
-  );
+  await pressControls(page, 'Create board', 'Library', 'Wake up', 'Breakfast');
+  await focusControl(page, 'Add 2', 'Shift+Tab');
+  await page.keyboard.press('Enter');
   await pressControls(page, 'Options for Breakfast', 'Move up', 'Save');
 
   await pressControls(page, 'Morning', 'Finish Breakfast', 'Finish Wake up');

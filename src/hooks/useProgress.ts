@@ -1,12 +1,14 @@
 import { useCallback, useState } from 'react';
 import type { ProgressListener } from '../adapters/zipArchiver';
 
-/** A fraction in whole percents, so that thousands of reports cause few renders. */
+const STEP_COUNT = 20;
+
+/** A fraction in steps of 5%, so that thousands of reports cause few renders. */
 export function useProgress(): [number, ProgressListener] {
-  const [percent, setPercent] = useState(0);
+  const [stepIndex, setStepIndex] = useState(0);
   const setProgress = useCallback(
-    (fraction: number) => setPercent(Math.floor(fraction * 100)),
+    (fraction: number) => setStepIndex(Math.floor(fraction * STEP_COUNT)),
     [],
   );
-  return [percent / 100, setProgress];
+  return [stepIndex / STEP_COUNT, setProgress];
 }

@@ -62,7 +62,7 @@ export async function createBoardNamer(
 }
 
 /** Appends a board to the child's Home and returns its id. */
-export async function insertBoard(
+async function insertBoard(
   repositories: Repositories,
   profileId: string,
   template: BoardTemplate,

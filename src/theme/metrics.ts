@@ -25,7 +25,7 @@ export const maxWidths = { dialog: 420, column: 640, page: 1200 } as const;
 
 export const MAX_FONT_SCALE = 2;
 
-export const fonts = {
+const fonts = {
   medium: 'Metropolis-Medium',
   semiBold: 'Metropolis-SemiBold',
   bold: 'Metropolis-Bold',

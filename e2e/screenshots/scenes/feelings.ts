@@ -89,7 +89,7 @@ export const scenes: Scene[] = [
   { name: 'history-empty', prepare: page => pressSlowly(page, ['History']) },
   createScene('history-week', ['History']),
   createScene('history-month', ['History', '30 days']),
-  createScene('history-feeling', ['History', '30 days', /^Worried, \d+ times/]),
+  createScene('history-feeling', ['History', '30 days', /^Worried, size/]),
   createScene('history-filter', ['History', 'Board: All boards']),
   createScene('history-board-empty', [
     'History',

@@ -79,7 +79,7 @@ export function BoardGrid({
       data={boards}
       numColumns={columnCount}
       initialNumToRender={Math.round((height - HEADER_HEIGHT) / rowHeight)}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={4}
       windowSize={3}
       onEndReached={onEndReached}
       ListHeaderComponent={header}

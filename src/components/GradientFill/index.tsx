@@ -8,7 +8,7 @@ interface GradientFillProps {
 }
 
 /** Fills its parent with a vertical gradient. */
-export const GradientFill = memo(function GradientFill({
+export const GradientFill = memo(function GradientFillContent({
   stops,
 }: GradientFillProps): ReactNode {
   const id = useId();

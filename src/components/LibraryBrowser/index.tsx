@@ -44,13 +44,7 @@ export function LibraryBrowser({
   }
 
   return (
-    <>
-      <LibraryGrid
-        initialFilter={initialCategory}
-        selectedIds={selectedIds}
-        onPress={toggleEntry}
-        onCreate={onCreate}
-      />
+    <View style={styles.browser}>
       {selection.length > 0 && (
         <View style={[styles.footer, { paddingBottom }]}>
           <Button
@@ -68,11 +62,19 @@ export function LibraryBrowser({
           />
         </View>
       )}
-    </>
+      <LibraryGrid
+        initialFilter={initialCategory}
+        selectedIds={selectedIds}
+        onPress={toggleEntry}
+        onCreate={onCreate}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // "Add" is drawn last but comes first, so that a keyboard reaches it without passing every card.
+  browser: { flex: 1, flexDirection: 'column-reverse' },
   footer: {
     alignSelf: 'center',
     maxWidth: maxWidths.column,

@@ -19,7 +19,7 @@ const TILED_IMAGE_RATIO = 0.78;
 const PLACEHOLDER_ICON_RATIO = 0.45;
 
 /** A stock picture or a photo, or a placeholder when there is none or it is missing. */
-export const Picture = memo(function Picture({
+export const Picture = memo(function PictureContent({
   imageId,
   size,
   tile = 'inDarkTheme',

@@ -26,7 +26,7 @@ interface PictureCardProps {
 const LARGE_LABEL_PICTURE_SIZE = 56;
 
 /** A picture above its label, which a child or an adult picks. */
-export const PictureCard = memo(function PictureCard({
+export const PictureCard = memo(function PictureCardContent({
   label,
   imageId,
   pictureSize,

@@ -44,5 +44,12 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: spacing.xs,
   },
   row: { flexDirection: 'row', gap: CARD_GAP },
-  block: { backgroundColor: colors.track, borderRadius: radii.lg, flex: 1 },
+  block: {
+    backgroundColor: colors.surface,
+    borderColor: colors.track,
+    borderWidth: 1,
+    opacity: 0.7,
+    borderRadius: radii.lg,
+    flex: 1,
+  },
 }));
