@@ -60,6 +60,7 @@ export function HomeScreen(): ReactNode {
         boards={boards}
         isLocked={isLocked}
         onCreate={openNewBoard}
+        onImport={pickImportFile}
         onOpen={openPlayer}
         onEdit={editBoard}
         onShowMenu={setMenuBoard}

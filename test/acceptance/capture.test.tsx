@@ -3,6 +3,7 @@ import { renderPlayer } from '../support/boards';
 import { buildSchedule } from '../support/boardTemplates';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/settle';
+import { settle } from '../support/settle';
 import {
   pressButton,
   pressButtons,
@@ -70,6 +71,18 @@ describe('photos', () => {
     await settle(finishProcessing);
 
     expect((await saveItem(app)).imageId).toMatch(/\.jpg$/);
+  });
+
+  test('a photo that arrives after its item was left does not go to the next item', async () => {
+    const app = await renderApp();
+    await pressButtons('Library', 'New item');
+    const closeSystemScreen = app.phone.appLifecycle.holdNextSystemScreen();
+    await pressButtons('Camera', 'Back', 'New item');
+    await typeText('Label', 'Reading');
+
+    await settle(closeSystemScreen);
+
+    expect((await saveItem(app)).imageId).toBeNull();
   });
 
   test('cancelling the camera changes nothing', async () => {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { finishSteps, renderPlayer, renderWithBoards } from '../support/boards';
 import { buildSchedule, buildStockItems, FOX } from '../support/boardTemplates';
 import { renderApp } from '../support/renderApp';
+import { settle } from '../support/settle';
 import { storePhoto } from '../support/storePhoto';
 import {
   pressButton,
@@ -164,6 +166,27 @@ describe('comfort', () => {
       buildSchedule({}, buildStockItems('step', ['wake_up'])),
     );
     await toggleComfortOption('Reduced motion');
+
+    await finishSteps(app, 'Wake up');
+
+    expect(screen.getByText('All done!')).toBeOnTheScreen();
+    expect(
+      screen.queryByTestId('completion-animation', {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+  });
+
+  test("the system's reduced motion setting is honoured too", async () => {
+    const app = await renderPlayer(
+      buildSchedule({}, buildStockItems('step', ['wake_up'])),
+    );
+    await settle(() =>
+      jest
+        .mocked(AccessibilityInfo.addEventListener)
+        .mock.calls.filter(([eventName]) => eventName === 'reduceMotionChanged')
+        .forEach(([, listener]) => listener(true)),
+    );
 
     await finishSteps(app, 'Wake up');
 

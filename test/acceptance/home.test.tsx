@@ -102,5 +102,7 @@ test('locking hides the adult controls', async () => {
 
   await pressButton('Lock');
 
-  expect(queryButton(/^(New board|Options for Morning|Settings)$/)).toBeNull();
+  expect(
+    queryButton(/^(New board|Import a board|Options for Morning|Settings)$/),
+  ).toBeNull();
 });

@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ interface BoardGridProps extends BoardCardActions {
   boards: readonly BoardSummary[] | undefined;
   isLocked: boolean;
   onCreate(): void;
+  onImport(): void;
   onEndReached(): void;
 }
 
@@ -29,6 +31,7 @@ export function BoardGrid({
   boards,
   isLocked,
   onCreate,
+  onImport,
   onEndReached,
   ...actions
 }: BoardGridProps): ReactNode {
@@ -83,6 +86,17 @@ export function BoardGrid({
       windowSize={3}
       onEndReached={onEndReached}
       ListHeaderComponent={header}
+      ListFooterComponent={
+        isLocked ? null : (
+          <Button
+            variant="plain"
+            label={t('home.importBoard')}
+            icon={Download}
+            onPress={onImport}
+            style={styles.importButton}
+          />
+        )
+      }
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       renderItem={({ item }) => (
@@ -113,5 +127,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: touchTargets.adult,
   },
+  importButton: { alignSelf: 'center' },
   row: { gap: CARD_GAP },
 });
