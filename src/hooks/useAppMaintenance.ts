@@ -1,5 +1,8 @@
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { setIsReducedBySystem } from '../store/motionStore';
 import { useThemeStore } from '../store/themeStore';
+import { runDetached } from '../utils/logError';
 import { useSettings } from './queries/settingsQueries';
 import { useDailyResetCheck } from './useDailyResetCheck';
 import { useOnResume } from './useOnResume';
@@ -16,6 +19,18 @@ export function useAppMaintenance(): void {
   useOnResume(useDailyResetCheck());
 
   useEffect(() => useThemeStore.setState({ preference: theme }), [theme]);
+
+  useEffect(() => {
+    runDetached(
+      'isReduceMotionEnabled',
+      AccessibilityInfo.isReduceMotionEnabled().then(setIsReducedBySystem),
+    );
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReducedBySystem,
+    );
+    return () => subscription.remove();
+  }, []);
 
   useEffect(() => {
     const timeout = setTimeout(media.sweepUnreferenced, LAUNCH_SWEEP_DELAY_MS);

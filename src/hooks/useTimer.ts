@@ -42,8 +42,11 @@ export function useChosenItemId(boardId: string): string | null {
   );
 }
 
-/** Rounded up. Re-renders the caller every second, so call it in a leaf component. */
-export function useRemainingSeconds(timer: WaitTimer): number {
+/** Rounded up. Re-renders the caller every second while `isVisible`, so call it in a leaf component. */
+export function useRemainingSeconds(
+  timer: WaitTimer,
+  isVisible = true,
+): number {
   const { appLifecycle, clock } = useServices().adapters;
 
   const subscribe = useCallback(
@@ -52,7 +55,11 @@ export function useRemainingSeconds(timer: WaitTimer): number {
       function tick(): void {
         clearTimeout(timeout);
         onTick();
-        if (isRunning(timer) && appLifecycle.getState() === 'foreground') {
+        if (
+          isVisible &&
+          isRunning(timer) &&
+          appLifecycle.getState() === 'foreground'
+        ) {
           const remainingMs = getRemainingMs(timer, clock.getTime());
           timeout = setTimeout(tick, remainingMs % SECOND_MS || SECOND_MS);
         }
@@ -64,7 +71,7 @@ export function useRemainingSeconds(timer: WaitTimer): number {
         clearTimeout(timeout);
       };
     },
-    [appLifecycle, clock, timer],
+    [appLifecycle, clock, isVisible, timer],
   );
 
   return useSyncExternalStore(subscribe, () =>

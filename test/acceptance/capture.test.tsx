@@ -3,7 +3,6 @@ import { renderPlayer } from '../support/boards';
 import { buildSchedule } from '../support/boardTemplates';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/settle';
-import { settle } from '../support/settle';
 import {
   pressButton,
   pressButtons,

@@ -63,7 +63,7 @@ describe('patterns', () => {
       { ...SAD, helperLabel: 'Hug' },
     ]);
 
-    await pressButton(/^Angry, 2 times/);
+    await pressButton(/^Angry, size/);
 
     expect(
       screen.getByLabelText(

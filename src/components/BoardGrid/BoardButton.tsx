@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoardSummary } from '../../domain/types';
@@ -28,7 +29,7 @@ export function BoardButton({
   const styles = useStyles();
   const { isCountdownVisible } = useCurrentProfile();
   const timer = useTimer(board.id);
-  const remainingSeconds = useRemainingSeconds(timer);
+  const remainingSeconds = useRemainingSeconds(timer, useIsFocused());
   const isIdle = timer.state === 'idle';
   const status = isIdle
     ? getBoardStatus(board)
