@@ -27,6 +27,11 @@ async function openEditor(page, stepCount) {
 
 async function dragRow(page, label, targetLabel) {
   const handle = page.getByTestId(`drag-handle-${label}`);
+  // After a drop, the list resets its drag state in an idle callback.
+  await page.waitForTimeout(300);
+  await page.evaluate(
+    () => new Promise(resolve => requestIdleCallback(resolve)),
+  );
   await handle.hover();
   await page.mouse.down();
   // A scrolled list may scroll a little further when a row is lifted.
