@@ -7,10 +7,13 @@ import {
 } from '../../domain/feelingPeriods';
 import type { Board } from '../../domain/types';
 import { useAllBoards } from '../../hooks/queries/boardQueries';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { ActionSheet } from '../ActionSheet';
 import { SegmentedControl } from '../SegmentedControl';
 import { SelectButton } from '../SelectButton';
+
+const PERIOD_WIDTH = 190;
 
 interface BoardChoiceProps {
   /** Null stands for all boards. */
@@ -57,6 +60,7 @@ export function HistoryFilters({
   ...boardChoice
 }: HistoryFiltersProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const boardName = boardChoice.board?.name ?? t('history.allBoards');
   return (
@@ -69,7 +73,7 @@ export function HistoryFilters({
         }))}
         value={dayCount}
         onChange={onChangeDayCount}
-        style={styles.period}
+        style={[styles.period, { flexBasis: PERIOD_WIDTH * fontScale }]}
       />
       <SelectButton
         label={t('history.filterLabel', { name: boardName })}
@@ -93,6 +97,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  period: { flexBasis: 190, flexGrow: 1, maxWidth: 280 },
+  period: { flexGrow: 1, flexShrink: 1, maxWidth: 280 },
   select: { flexBasis: 124, flexGrow: 1, maxWidth: 280 },
 });

@@ -65,6 +65,8 @@ export function LargeCardFace({
             variant={
               item.label.length > LONG_LABEL_LENGTH ? 'title' : 'display'
             }
+            // Already large; any larger and words break beside the check mark.
+            maxFontSizeMultiplier={1.4}
             align={isCurrent ? undefined : 'center'}
           >
             {item.label}

@@ -45,6 +45,7 @@ export const StepRow = memo(function StepRowContent({
       <View style={styles.texts}>
         <AppText
           variant="heading"
+          maxFontSizeMultiplier={1.4}
           color={step.isSkipped ? 'textSecondary' : 'text'}
           style={step.isSkipped && styles.struck}
         >
