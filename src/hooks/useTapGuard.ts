@@ -1,5 +1,5 @@
-import { useCallback, useRef } from 'react';
-import { useServices } from './useServices';
+import { useCallback } from 'react';
+import { useTapCooldown } from './useTapCooldown';
 
 const COOLDOWN_MS = 500;
 
@@ -9,18 +9,12 @@ const COOLDOWN_MS = 500;
  * child's finger, so a burst of taps of any length must count as one.
  */
 export function useTapGuard(): (action: () => void) => void {
-  const { clock } = useServices().adapters;
-  const lastTapAt = useRef(-Infinity);
+  const { guardTap, startCooldown } = useTapCooldown(COOLDOWN_MS);
   return useCallback(
     action => {
-      const now = clock.getTime();
-      // The absolute value keeps a clock that was set back from blocking taps.
-      const isNewTap = Math.abs(now - lastTapAt.current) >= COOLDOWN_MS;
-      lastTapAt.current = now;
-      if (isNewTap) {
-        action();
-      }
+      guardTap(action);
+      startCooldown();
     },
-    [clock],
+    [guardTap, startCooldown],
   );
 }

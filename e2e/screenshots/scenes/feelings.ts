@@ -11,7 +11,7 @@ const TAP_GUARD_MS = 500;
 const SIZE_STEP = ['How I feel', 'Angry', 'Next', 'Big, 4 of 5'];
 const SCALE = ['Quick check-in', 'Angry', 'Big, 4 of 5'];
 
-async function pressSlowly(
+async function pressControlsWithDelay(
   page: Page,
   names: (string | RegExp)[],
 ): Promise<void> {
@@ -60,7 +60,7 @@ function createScene(
     name,
     async prepare(page) {
       await loadData(page);
-      await pressSlowly(page, controlNames);
+      await pressControlsWithDelay(page, controlNames);
     },
   };
 }
@@ -86,7 +86,10 @@ export const scenes: Scene[] = [
     loadWithFullStorage,
   ),
   createScene('feelings-longest-labels', ['scale'], loadLongestLabels),
-  { name: 'history-empty', prepare: page => pressSlowly(page, ['History']) },
+  {
+    name: 'history-empty',
+    prepare: page => pressControlsWithDelay(page, ['History']),
+  },
   createScene('history-week', ['History']),
   createScene('history-month', ['History', '30 days']),
   createScene('history-feeling', ['History', '30 days', /^Worried, size/]),
