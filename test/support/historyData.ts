@@ -1,12 +1,24 @@
+import { subDays } from 'date-fns/subDays';
 import { getStarterTemplate } from '../../src/assets/readyMadeBoards';
 import type { BoardTemplate } from '../../src/domain/boardTemplate';
 import type { FeelingEntry } from '../../src/domain/types';
 import type { Services } from '../../src/services';
 import { createId } from '../../src/utils/createId';
 
+const DEFAULT_NOW = Date.UTC(2027, 2, 10, 9);
 const BOARD_NAMES = { feelings: 'My feelings', scale: 'Check in' };
 
 type FeelingsBoardType = keyof typeof BOARD_NAMES;
+
+export const SAD_ENTRY = { feelingLabel: 'Sad', size: 2 };
+
+/** An entry from `dayCount` days before the test phone's default time. */
+export function createOldEntry(
+  dayCount: number,
+  fields: Partial<FeelingEntry> = {},
+): Partial<FeelingEntry> {
+  return { ...fields, createdAt: subDays(DEFAULT_NOW, dayCount).getTime() };
+}
 
 export function buildFeelingsBoard(type: FeelingsBoardType): BoardTemplate {
   const { options, items } = getStarterTemplate(type, true);
