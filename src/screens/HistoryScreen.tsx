@@ -3,18 +3,20 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../components/AppBar';
+import { EmptyHistory } from '../components/EmptyHistory';
+import { FeelingSheet } from '../components/FeelingSheet';
+import { HistoryBoardSheet } from '../components/HistoryBoardSheet';
 import { HistoryExportSheet } from '../components/HistoryExportSheet';
 import { HistoryFilters } from '../components/HistoryFilters';
 import { HistoryList } from '../components/HistoryList';
 import { HistoryPatterns } from '../components/HistoryPatterns';
 import { IconButton } from '../components/IconButton';
-import { Illustration } from '../components/Illustration';
 import { LoadError } from '../components/LoadError';
 import { NoteDialog } from '../components/NoteDialog';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
-import { StatusMessage } from '../components/StatusMessage';
 import type { WindowDayCount } from '../domain/feelingPeriods';
+import { getCardKey } from '../domain/feelingStatistics';
 import {
   useEntriesByDay,
   useFilterBoard,
@@ -32,7 +34,9 @@ function ChildHistory({ profileId }: { profileId: string }): ReactNode {
   const deleteAllEntries = useHistoryDeletion();
   const [dayCount, setDayCount] = useState<WindowDayCount>(7);
   const [chosenBoardId, setChosenBoardId] = useState<string | null>(null);
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'board' | 'export' | null>(null);
+  const [openFeelingKey, setOpenFeelingKey] = useState<string | null>(null);
 
   // The filter follows the loaded board, so deleting that board clears it.
   const board = useFilterBoard(chosenBoardId).data?.board ?? null;
@@ -46,6 +50,9 @@ function ChildHistory({ profileId }: { profileId: string }): ReactNode {
   const { data: days } = entriesQuery;
   const { data: statistics } = statisticsQuery;
   const hasEntries = days !== undefined && days.length > 0;
+  const openFeeling = statistics?.feelings.find(
+    feeling => getCardKey(feeling) === openFeelingKey,
+  );
 
   function renderContent(): ReactNode {
     if (entriesQuery.isError || statisticsQuery.isError) {
@@ -64,12 +71,9 @@ function ChildHistory({ profileId }: { profileId: string }): ReactNode {
     }
     if (!hasEntries) {
       return (
-        <StatusMessage
-          artwork={<Illustration imageKey="ui_chart" size={112} />}
-          title={t('history.emptyTitle')}
-          message={t(
-            board ? 'history.emptyBoardMessage' : 'history.emptyMessage',
-          )}
+        <EmptyHistory
+          boardName={board?.name}
+          onClearFilter={() => setChosenBoardId(null)}
         />
       );
     }
@@ -77,7 +81,22 @@ function ChildHistory({ profileId }: { profileId: string }): ReactNode {
       <HistoryList
         days={days}
         todayStart={todayStart}
-        patterns={<HistoryPatterns period={period} statistics={statistics} />}
+        summary={
+          <>
+            <HistoryFilters
+              dayCount={dayCount}
+              onChangeDayCount={setDayCount}
+              boardName={board?.name}
+              onPressBoard={() => setOpenSheet('board')}
+            />
+            <HistoryPatterns
+              statistics={statistics}
+              isExpanded={isExpanded}
+              onChangeExpanded={setIsExpanded}
+              onOpenFeeling={setOpenFeelingKey}
+            />
+          </>
+        }
         onEndReached={() =>
           entriesQuery.fetchNextPage({ cancelRefetch: false })
         }
@@ -95,26 +114,32 @@ function ChildHistory({ profileId }: { profileId: string }): ReactNode {
       <IconButton
         label={t('history.export.title')}
         icon={Share2}
-        onPress={() => setIsExportOpen(true)}
+        onPress={() => setOpenSheet('export')}
       />
     </>
   );
   return (
     <Screen header={<AppBar title={t('history.title')} actions={actions} />}>
-      {(hasEntries || board) && (
-        <HistoryFilters
-          dayCount={dayCount}
-          onChangeDayCount={setDayCount}
-          board={board}
-          onChangeBoard={setChosenBoardId}
+      {renderContent()}
+      {openFeeling && (
+        <FeelingSheet
+          period={period}
+          feeling={openFeeling}
+          onClose={() => setOpenFeelingKey(null)}
         />
       )}
-      {renderContent()}
-      {isExportOpen && (
+      {openSheet === 'board' && (
+        <HistoryBoardSheet
+          boardId={boardId}
+          onChange={setChosenBoardId}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'export' && (
         <HistoryExportSheet
           period={period}
           board={board}
-          onClose={() => setIsExportOpen(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
       <NoteDialog />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { CountBar } from '../CountBar';
@@ -19,7 +20,7 @@ interface ColumnChartProps {
   color: 'chart' | 'chartAlternate';
 }
 
-const BAR_HEIGHT = 52;
+const BAR_HEIGHTS = { regular: 52, tall: 84 };
 const EMPTY_BAR_HEIGHT = 3;
 const COUNT_HEIGHT = 22;
 const AXIS_TEXT_WIDTH = 76;
@@ -36,10 +37,13 @@ export function ColumnChart({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const hasRows = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
+  const { fontScale, isWide, isShort } = useLayout();
+  const hasRows = fontScale > MAX_COLUMN_FONT_SCALE;
+  const barHeight = BAR_HEIGHTS[isWide && !isShort ? 'tall' : 'regular'];
   const counts = columns.map(column => column.count);
   const maxCount = Math.max(1, ...counts);
   const isDense = columns.length > MAX_LABELLED_COLUMN_COUNT;
+  const rows = isDense ? columns.filter(({ count }) => count > 0) : columns;
   const values = columns
     .map(({ name, count }) =>
       t('history.chartValue', { label: name, value: count }),
@@ -55,12 +59,12 @@ export function ColumnChart({
       !isDense ||
       (columns.length - 1 - index) % MAX_LABELLED_COLUMN_COUNT === 0;
     const bar = {
-      height: Math.max(EMPTY_BAR_HEIGHT, (BAR_HEIGHT * count) / maxCount),
+      height: Math.max(EMPTY_BAR_HEIGHT, (barHeight * count) / maxCount),
       backgroundColor: colors[count === 0 ? 'track' : color],
     };
     return (
       <View key={name} style={styles.column}>
-        <View style={styles.plot}>
+        <View style={[styles.plot, { height: barHeight + COUNT_HEIGHT }]}>
           {hasCount && (
             <AppText variant="captionStrong" align="center" style={styles.text}>
               {count}
@@ -98,7 +102,7 @@ export function ColumnChart({
         }
       >
         {hasRows
-          ? columns.map(({ name, count }) => (
+          ? rows.map(({ name, count }) => (
               <CountBar
                 key={name}
                 label={name}
@@ -115,13 +119,12 @@ export function ColumnChart({
 const useStyles = createThemedStyles(() => ({
   stack: { gap: spacing.sm },
   columns: { flexDirection: 'row' },
-  denseColumns: { paddingHorizontal: spacing.sm },
+  denseColumns: { paddingHorizontal: spacing.md },
   column: { alignItems: 'center', flex: 1, gap: spacing.xs, minWidth: 0 },
   plot: {
     alignItems: 'center',
     alignSelf: 'stretch',
     gap: 2,
-    height: BAR_HEIGHT + COUNT_HEIGHT,
     justifyContent: 'flex-end',
   },
   bar: {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -13,6 +13,11 @@ interface CountBarProps {
   maxCount: number;
 }
 
+/** The width of two digits, so that the bars of a chart end together. */
+const COUNT_WIDTH = 22;
+/** With larger text the detail always sits under the label, so that all rows match. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 /** One row of a horizontal bar chart. Its parent provides the text alternative. */
 export function CountBar({
   label,
@@ -22,11 +27,13 @@ export function CountBar({
   maxCount,
 }: CountBarProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.fill}>
-        <View style={styles.texts}>
+        <View style={isInline && styles.inlineTexts}>
           <AppText variant="captionStrong" style={styles.label}>
             {label}
           </AppText>
@@ -42,7 +49,11 @@ export function CountBar({
           />
         </View>
       </View>
-      <AppText variant="label" align="right" style={styles.count}>
+      <AppText
+        variant="label"
+        align="right"
+        style={{ minWidth: COUNT_WIDTH * fontScale }}
+      >
         {count}
       </AppText>
     </View>
@@ -56,7 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 10,
   },
   fill: { flex: 1, gap: spacing.xs },
-  texts: {
+  inlineTexts: {
     columnGap: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,5 +76,4 @@ const useStyles = createThemedStyles(colors => ({
   label: { flexShrink: 1, maxWidth: '100%' },
   track: { backgroundColor: colors.track, borderRadius: radii.round },
   bar: { backgroundColor: colors.chart, borderRadius: radii.round, height: 10 },
-  count: { minWidth: 22 },
 }));

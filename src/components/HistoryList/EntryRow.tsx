@@ -2,7 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { FeelingEntry } from '../../domain/types';
 import { openNoteDraft } from '../../store/noteDraftStore';
 import {
@@ -25,6 +25,9 @@ interface EntryRowProps {
   onDelete(entry: FeelingEntry): void;
 }
 
+/** Larger text needs the width of the note icon. */
+const MAX_NOTE_ICON_FONT_SCALE = 1.5;
+
 /** Pressing the entry opens its note. */
 export const EntryRow = memo(function EntryRowContent({
   entry,
@@ -34,6 +37,8 @@ export const EntryRow = memo(function EntryRowContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasNoteIcon =
+    useWindowDimensions().fontScale <= MAX_NOTE_ICON_FONT_SCALE;
   const { helperLabel, helperImageId, note } = entry;
   const title = formatEntryTitle(entry);
   const time = formatTime(entry.createdAt, uses24HourClock);
@@ -72,7 +77,7 @@ export const EntryRow = memo(function EntryRowContent({
             </AppText>
           )}
         </View>
-        <NotebookPen color={colors.textSecondary} size={20} />
+        {hasNoteIcon && <NotebookPen color={colors.textSecondary} size={20} />}
       </Touchable>
       <IconButton
         variant="plain"

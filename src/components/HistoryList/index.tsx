@@ -5,7 +5,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useEntryDeletion } from '../../hooks/useHistoryDeletion';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
-import { spacing } from '../../theme';
+import { CARD_GAP, spacing } from '../../theme';
 import { formatDay } from '../../utils/formatHistory';
 import { Section } from '../Section';
 import { EntryRow } from './EntryRow';
@@ -13,8 +13,11 @@ import { EntryRow } from './EntryRow';
 interface HistoryListProps {
   days: readonly DayGroup[];
   todayStart: number;
-  /** Shown above the entries, or beside them in a wide window. */
-  patterns: ReactNode;
+  /**
+   * Shown above the entries, or beside them in a wide window. It is remounted
+   * when it moves, so its state belongs to the caller.
+   */
+  summary: ReactNode;
   onEndReached(): void;
 }
 
@@ -22,7 +25,7 @@ interface HistoryListProps {
 export function HistoryList({
   days,
   todayStart,
-  patterns,
+  summary,
   onEndReached,
 }: HistoryListProps): ReactNode {
   const { isWide } = useLayout();
@@ -42,15 +45,18 @@ export function HistoryList({
   return (
     <View style={styles.columns}>
       {isWide && (
-        <ScrollView style={styles.fill} contentContainerStyle={contentStyle}>
-          {patterns}
+        <ScrollView
+          style={styles.fill}
+          contentContainerStyle={[contentStyle, styles.summary]}
+        >
+          {summary}
         </ScrollView>
       )}
       <SectionList
         testID="history-list"
         sections={sections}
         ListHeaderComponent={
-          isWide ? null : <View style={styles.patterns}>{patterns}</View>
+          isWide ? null : <View style={styles.summary}>{summary}</View>
         }
         renderSectionHeader={({ section }) => (
           <View style={styles.dayHeading}>
@@ -79,6 +85,6 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
-  patterns: { marginBottom: spacing.sm },
+  summary: { gap: CARD_GAP, marginBottom: spacing.sm },
   dayHeading: { paddingVertical: spacing.sm },
 });

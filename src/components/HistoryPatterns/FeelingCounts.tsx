@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -17,9 +17,11 @@ import { CountBar } from '../CountBar';
 import { Picture } from '../Picture';
 import { Touchable } from '../Touchable';
 
-interface FeelingCountsProps {
+export interface FeelingCountsProps {
   statistics: HistoryStatistics;
-  onOpenFeeling(feeling: FeelingTotals): void;
+  isExpanded: boolean;
+  onChangeExpanded(isExpanded: boolean): void;
+  onOpenFeeling(cardKey: string): void;
 }
 
 const COLLAPSED_ROW_COUNTS = { narrow: 3, wide: 6 };
@@ -27,11 +29,12 @@ const COLLAPSED_ROW_COUNTS = { narrow: 3, wide: 6 };
 /** How often each feeling was logged, and its average size. */
 export function FeelingCounts({
   statistics,
+  isExpanded,
+  onChangeExpanded,
   onOpenFeeling,
 }: FeelingCountsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { entryCount, averageSize, sizeLevels, hasMixedScales, feelings } =
     statistics;
   const collapsedRowCount =
@@ -59,7 +62,7 @@ export function FeelingCounts({
           sizeText,
           t('history.timeCount', { count: feeling.entryCount }),
         ].join(', ')}
-        onPress={() => onOpenFeeling(feeling)}
+        onPress={() => onOpenFeeling(getCardKey(feeling))}
         style={styles.row}
       >
         <View style={styles.fill}>
@@ -108,7 +111,7 @@ export function FeelingCounts({
               ? t('history.showFewer')
               : t('history.showAll', { feelingCount: feelings.length })
           }
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => onChangeExpanded(!isExpanded)}
         />
       )}
     </Card>

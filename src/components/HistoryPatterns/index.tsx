@@ -1,36 +1,23 @@
 import { format } from 'date-fns/format';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  getCardKey,
-  type HistoryStatistics,
-} from '../../domain/feelingStatistics';
-import type { HistoryWindow } from '../../hooks/queries/historyQueries';
 import { CARD_GAP, spacing } from '../../theme';
 import { formatDate } from '../../utils/formatHistory';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ColumnChart } from '../ColumnChart';
 import { Illustration } from '../Illustration';
-import { FeelingCounts } from './FeelingCounts';
-import { FeelingSheet } from './FeelingSheet';
-
-interface HistoryPatternsProps {
-  period: HistoryWindow;
-  statistics: HistoryStatistics;
-}
+import { FeelingCounts, type FeelingCountsProps } from './FeelingCounts';
 
 const DAYS_PER_WEEK = 7;
 
 /** The counts and charts of the chosen period. */
-export const HistoryPatterns = memo(function HistoryPatternsContent({
-  period,
-  statistics,
-}: HistoryPatternsProps): ReactNode {
+export const HistoryPatterns = memo(function HistoryPatternsContent(
+  props: FeelingCountsProps,
+): ReactNode {
   const { t } = useTranslation();
-  const [openFeelingKey, setOpenFeelingKey] = useState<string | null>(null);
-  const { entryCount, feelings, days, timesOfDay } = statistics;
+  const { entryCount, days, timesOfDay } = props.statistics;
 
   if (entryCount === 0) {
     return (
@@ -42,9 +29,6 @@ export const HistoryPatterns = memo(function HistoryPatternsContent({
       </Card>
     );
   }
-  const openFeeling = feelings.find(
-    feeling => getCardKey(feeling) === openFeelingKey,
-  );
   const timeColumns = timesOfDay.map(({ timeOfDay, entryCount: count }) => {
     const name = t(`history.timesOfDay.${timeOfDay}`);
     return { name, axisLabel: name, count };
@@ -56,36 +40,25 @@ export const HistoryPatterns = memo(function HistoryPatternsContent({
   }));
   return (
     <View style={styles.cards}>
-      <FeelingCounts
-        statistics={statistics}
-        onOpenFeeling={feeling => setOpenFeelingKey(getCardKey(feeling))}
-      />
+      <FeelingCounts {...props} />
       <Card style={styles.charts}>
         <ColumnChart
           title={t('history.timeOfDay')}
           columns={timeColumns}
           color="chartAlternate"
         />
-
         <ColumnChart
           title={t('history.perDay')}
           columns={dayColumns}
           color="chart"
         />
       </Card>
-      {openFeeling && (
-        <FeelingSheet
-          period={period}
-          feeling={openFeeling}
-          onClose={() => setOpenFeelingKey(null)}
-        />
-      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  charts: { gap: spacing.md },
+  charts: { gap: spacing.lg },
   cards: { gap: CARD_GAP },
   empty: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
 });
