@@ -31,6 +31,8 @@ export interface NotificationScheduler {
   cancel(id: string): Promise<void>;
   /** Ids that are scheduled and have not fired. */
   getPendingIds(): Promise<string[]>;
+  /** Ids that are in the tray, or were pressed since they were last scheduled. */
+  getShownIds?(): Promise<string[]>;
   /** Also reports, once, the press that launched the app. */
   subscribeToPresses(listener: (id: string) => void): Unsubscribe;
   openNotificationSettings(): Promise<void>;

@@ -9,8 +9,9 @@ import { createBufferedEmitter } from './bufferedEmitter';
 
 // Module state, because Android can start the runtime for an event alone,
 // before any adapter exists.
-const pressedIds = createBufferedEmitter<string>();
+const presses = createBufferedEmitter<string>();
 const reportedPressKeys = new Set<string>();
+const pressedIds = new Set<string>();
 
 /**
  * One press can arrive both as an event and as the initial notification. A
@@ -20,7 +21,8 @@ function reportPress({ id, data }: Notification): void {
   const pressKey = `${id}@${data?.timestamp}`;
   if (id !== undefined && !reportedPressKeys.has(pressKey)) {
     reportedPressKeys.add(pressKey);
-    pressedIds.emit(id);
+    pressedIds.add(id);
+    presses.emit(id);
   }
 }
 
@@ -47,5 +49,14 @@ export function subscribeToPresses(
   listener: (id: string) => void,
 ): Unsubscribe {
   runDetached('Reading the launch notification', reportLaunchPress());
-  return pressedIds.subscribe(listener);
+  return presses.subscribe(listener);
+}
+
+/** The ids that were pressed since their last `clearPress`. */
+export function getPressedIds(): string[] {
+  return [...pressedIds];
+}
+
+export function clearPress(id: string): void {
+  pressedIds.delete(id);
 }

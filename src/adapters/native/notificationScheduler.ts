@@ -19,7 +19,11 @@ import type {
   TimerNotification,
 } from '../notificationScheduler';
 import { VIBRATION_PATTERN } from './device';
-import { subscribeToPresses } from './notificationPresses';
+import {
+  clearPress,
+  getPressedIds,
+  subscribeToPresses,
+} from './notificationPresses';
 
 type AndroidAlert = Pick<
   AndroidChannel,
@@ -111,6 +115,7 @@ export const notificationScheduler: NotificationScheduler = {
     await notifee.requestPermission({ badge: false, carPlay: false });
   },
   async schedule(notification) {
+    clearPress(notification.id);
     await notifee.createChannel({
       ...getAndroidAlert(notification.sound),
       id: getChannelId(notification.sound),
@@ -123,6 +128,11 @@ export const notificationScheduler: NotificationScheduler = {
   },
   cancel: id => notifee.cancelNotification(id),
   getPendingIds: () => notifee.getTriggerNotificationIds(),
+  async getShownIds() {
+    const displayed = await notifee.getDisplayedNotifications();
+    // A press removes the notification from the tray.
+    return displayed.flatMap(({ id }) => id ?? []).concat(getPressedIds());
+  },
   subscribeToPresses,
   openNotificationSettings: () =>
     Platform.OS === 'ios'

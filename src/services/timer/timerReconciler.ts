@@ -2,7 +2,6 @@ import type { WaitTimer } from '../../domain/types';
 import {
   correctClockChange,
   finishTimer,
-  getNotificationId,
   getNotificationTime,
   isDue,
   isRunning,
@@ -54,7 +53,7 @@ export function createTimerReconciler(
     if (!isRunning(timer) || isDue(timer, clock.getTime())) {
       return timer;
     }
-    const id = getNotificationId(timer.boardId);
+    const id = await alerts.chooseNotificationId(timer);
     const content = await database.read(repositories =>
       readNotificationContent(repositories, timer),
     );
@@ -67,6 +66,12 @@ export function createTimerReconciler(
     return notificationId === timer.notificationId
       ? timer
       : { ...timer, notificationId };
+  }
+
+  function cancelUnusedNotifications(timers: WaitTimer[]): Promise<void> {
+    return notifications.cancelOthers(
+      new Set(timers.flatMap(({ notificationId }) => notificationId ?? [])),
+    );
   }
 
   function stageChanges(previous: WaitTimer[], timers: WaitTimer[]): void {
@@ -86,9 +91,7 @@ export function createTimerReconciler(
     );
     stageChanges(storedTimers, timers);
 
-    await notifications.cancelOthers(
-      new Set(timers.flatMap(({ notificationId }) => notificationId ?? [])),
-    );
+    await cancelUnusedNotifications(timers);
     const silentTimers = finishedTimers.filter(
       ({ notificationId }) => notificationId === null,
     );
@@ -96,7 +99,12 @@ export function createTimerReconciler(
       await alerts.playFinishAlert(silentTimers);
     }
 
-    stageChanges(timers, await Promise.all(timers.map(scheduleNotification)));
+    const scheduledTimers = await Promise.all(timers.map(scheduleNotification));
+    stageChanges(timers, scheduledTimers);
+    if (scheduledTimers.some(timer => !timers.includes(timer))) {
+      // A change of permission has moved a notification to another id.
+      await cancelUnusedNotifications(scheduledTimers);
+    }
     await storage.flushStagedTimers();
   };
 }

@@ -190,3 +190,24 @@ describe('presses', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 });
+
+describe('shown ids', () => {
+  test('include a notification in the tray', async () => {
+    const { native, scheduler } = loadNotifeeAdapter('android');
+    native.getDisplayedNotifications.mockResolvedValue([{ id: 'board-1' }]);
+    expect(await scheduler.getShownIds()).toEqual(['board-1']);
+  });
+
+  test('include a pressed notification', async () => {
+    const { emitForegroundEvent, scheduler } = loadNotifeeAdapter('android');
+    emitForegroundEvent(createPress());
+    expect(await scheduler.getShownIds()).toEqual(['board-1']);
+  });
+
+  test('omit a press from before the id was scheduled again', async () => {
+    const { emitForegroundEvent, scheduler } = loadNotifeeAdapter('android');
+    emitForegroundEvent(createPress());
+    await scheduler.schedule(NOTIFICATION);
+    expect(await scheduler.getShownIds()).toEqual([]);
+  });
+});

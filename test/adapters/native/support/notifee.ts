@@ -19,6 +19,7 @@ export function loadNotifeeAdapter(os: 'android' | 'ios') {
     createChannel: jest.fn().mockResolvedValue(undefined),
     createTriggerNotification: jest.fn().mockResolvedValue(undefined),
     isChannelBlocked: jest.fn().mockResolvedValue(false),
+    getDisplayedNotifications: jest.fn().mockResolvedValue([]),
     getInitialNotification: jest.fn().mockResolvedValue(null),
     getNotificationSettings: jest
       .fn()
