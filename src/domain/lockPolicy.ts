@@ -1,7 +1,7 @@
 import type { Settings } from './types';
 
 export const PASSCODE_LENGTH = 4;
-const MAX_FAILED_ATTEMPTS = 5;
+export const MAX_FAILED_ATTEMPTS = 5;
 export const BLOCK_DURATION_MS = 60_000;
 export const IDLE_TIMEOUT_MS = 5 * 60_000;
 export const RESET_DELAY_MS = 24 * 60 * 60_000;
@@ -43,16 +43,24 @@ export function hasIdleTimeoutElapsed(
   return now < lastActivityAt || now - lastActivityAt >= IDLE_TIMEOUT_MS;
 }
 
-export function addFailedAttempt(
+/** Starts a block at `now` when `failedAttemptCount` reaches the maximum. */
+export function setFailedAttemptCount(
   state: AttemptState,
+  failedAttemptCount: number,
   now: number,
 ): AttemptState {
-  const failedAttemptCount = state.failedAttemptCount + 1;
   return {
     ...state,
     failedAttemptCount,
     blockedAt: failedAttemptCount >= MAX_FAILED_ATTEMPTS ? now : null,
   };
+}
+
+export function addFailedAttempt(
+  state: AttemptState,
+  now: number,
+): AttemptState {
+  return setFailedAttemptCount(state, state.failedAttemptCount + 1, now);
 }
 
 /**

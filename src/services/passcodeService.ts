@@ -9,8 +9,10 @@ import {
   type EntryStatus,
   getEntryStatus,
   pickChallengeDigits,
+  setFailedAttemptCount,
 } from '../domain/lockPolicy';
 import { logError } from '../utils/logError';
+import { createAttemptMarkers } from './attemptMarkers';
 import type { CoreServices } from './coreServices';
 
 /**
@@ -40,10 +42,11 @@ export interface PasscodeService {
 }
 
 export function createPasscodeService({
-  adapters: { clock, passcodeStorage },
+  adapters: { clock, fileStorage, passcodeStorage },
   settings,
 }: CoreServices): PasscodeService {
   const mutex = new Mutex();
+  const markers = createAttemptMarkers(fileStorage);
   /** Takes the place of the stored state while storage refuses writes. */
   let unsavedState: AttemptState | null = null;
   let previousTime: number | undefined;
@@ -51,6 +54,7 @@ export function createPasscodeService({
   async function saveState(state: AttemptState): Promise<void> {
     await settings.updateSettings(state);
     unsavedState = null;
+    await markers.resetCount();
   }
 
   async function saveOrRetainState(state: AttemptState): Promise<void> {
@@ -65,14 +69,22 @@ export function createPasscodeService({
   async function loadState(): Promise<{ state: AttemptState; now: number }> {
     const { failedAttemptCount, blockedAt, resetRequestedAt } =
       unsavedState ?? (await settings.getSettings());
+    // Holds the attempts that an earlier process could not save.
+    const markedCount =
+      previousTime === undefined ? await markers.readCount() : 0;
     const now = clock.getTime();
-    const state = alignWithClock(
+    const alignedState = alignWithClock(
       { failedAttemptCount, blockedAt, resetRequestedAt },
       now,
       previousTime,
     );
     previousTime = now;
+    const state =
+      markedCount > alignedState.failedAttemptCount
+        ? setFailedAttemptCount(alignedState, markedCount, now)
+        : alignedState;
     if (
+      state.failedAttemptCount !== failedAttemptCount ||
       state.blockedAt !== blockedAt ||
       state.resetRequestedAt !== resetRequestedAt
     ) {
@@ -93,6 +105,10 @@ export function createPasscodeService({
 
   async function createChallenge(): Promise<Challenge> {
     const { passcodeEnabled } = await settings.getSettings();
+    if ((await markers.readCount()) === 0) {
+      // Creates the markers for child mode, which `setPasscode` does not precede.
+      await markers.resetCount();
+    }
     // The iOS keychain outlives an uninstall, so an entry alone means nothing.
     const hash = passcodeEnabled ? await readHash() : null;
     if (hash === null) {
@@ -113,6 +129,8 @@ export function createPasscodeService({
     // Counted before the comparison, so that killing the app saves no attempt.
     await saveOrRetainState(addFailedAttempt(state, now));
     if (!isMatch()) {
+      // Only a wrong code is marked, since a full device cannot undo a mark.
+      await markers.raiseCount(unsavedState?.failedAttemptCount ?? 0);
       return 'rejected';
     }
     await saveOrRetainState(CLEARED_ATTEMPT_STATE);
@@ -147,13 +165,14 @@ export function createPasscodeService({
       passcodeEnabled: false,
     });
     unsavedState = null;
+    await markers.resetCount();
     await passcodeStorage
       .deleteHash()
       .catch((error: unknown) => logError('deleteHash', error));
   }
 
   return {
-    createChallenge,
+    createChallenge: () => mutex.runExclusive(createChallenge),
     getEntryStatus: () =>
       mutex.runExclusive(async () => {
         const { state, now } = await loadState();

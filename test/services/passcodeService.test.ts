@@ -46,6 +46,16 @@ describe('without a passcode', () => {
     });
   });
 
+  test('a keypad that was opened before storage filled keeps its block over a restart', async () => {
+    const challenge = await services.passcode.createChallenge();
+    phone.setStorageFull(true);
+    for (let index = 0; index < 5; index += 1) {
+      await services.passcode.verifyCode(challenge, '0000');
+    }
+    await restartServices();
+    expect(await getBlockRemainingMs()).toBe(60_000);
+  });
+
   test('the spelled-out digits vary between challenges', async () => {
     const challenges = await Promise.all(
       Array.from({ length: 10 }, services.passcode.createChallenge),
@@ -139,6 +149,48 @@ describe('with a passcode', () => {
     phone.setStorageFull(true);
     await enterWrongCodes(5);
     expect(await getBlockRemainingMs()).toBe(60_000);
+  });
+
+  test('the count survives a restart when storage is full', async () => {
+    phone.setStorageFull(true);
+    await enterWrongCodes(4);
+    await restartServices();
+    await enterWrongCodes(1);
+    expect(await getBlockRemainingMs()).toBe(60_000);
+  });
+
+  test('a restart does not end a block when storage is full', async () => {
+    phone.setStorageFull(true);
+    await enterWrongCodes(5);
+    await restartServices();
+    expect(await verifyCode(PASSCODE)).toBe('unchecked');
+  });
+
+  test('a block that a restart restored ends after 60 s', async () => {
+    phone.setStorageFull(true);
+    await enterWrongCodes(5);
+    await restartServices();
+    await getBlockRemainingMs();
+    phone.clock.advance(60_000);
+    expect(await verifyCode(PASSCODE)).toBe('accepted');
+  });
+
+  test('right codes lead to no block when storage is full', async () => {
+    phone.setStorageFull(true);
+    await enterWrongCodes(4);
+    await verifyCode(PASSCODE);
+    await restartServices();
+    expect(await verifyCode(PASSCODE)).toBe('accepted');
+  });
+
+  test('the right code clears attempts from full storage once there is space', async () => {
+    phone.setStorageFull(true);
+    await enterWrongCodes(4);
+    phone.setStorageFull(false);
+    await verifyCode(PASSCODE);
+    await restartServices();
+    await enterWrongCodes(4);
+    expect(await getBlockRemainingMs()).toBe(0);
   });
 
   test('the right code is accepted after a block when storage is full', async () => {
