@@ -3,7 +3,7 @@ import type { TemporaryFile, Unsubscribe } from '../domain/types';
 /** A file that another app or the document picker offers, not yet copied. */
 export interface ExternalFile {
   uri: string;
-  /** Absent for "Open with", and when the file's provider reports no size. */
+  /** Absent when the file's provider reports no size. */
   bytes?: number;
 }
 

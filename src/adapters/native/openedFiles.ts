@@ -5,8 +5,24 @@ import { createBufferedEmitter } from './bufferedEmitter';
 import { fileStorage, getInboxDirectory } from './fileStorage';
 import { getFileName, getFilePath, isFileUri } from './fileUri';
 
+/** `MainActivity` appends this fragment, with the size that the provider reports. */
+const SIZE_FRAGMENT = '#bytes=';
+
 function isDocumentUri(uri: string): boolean {
   return isFileUri(uri) || uri.startsWith('content://');
+}
+
+/**
+ * Finds the size without reading the file. blob-util cannot stat a content URI:
+ * it guesses a path, and for some providers copies the file to get one.
+ */
+async function describeFile(openedUri: string): Promise<ExternalFile> {
+  if (isFileUri(openedUri)) {
+    const bytes = await fileStorage.getFileSize(getFilePath(openedUri));
+    return { uri: openedUri, bytes: bytes ?? undefined };
+  }
+  const [uri = openedUri, bytes] = openedUri.split(SIZE_FRAGMENT);
+  return { uri, bytes: bytes === undefined ? undefined : Number(bytes) };
 }
 
 /** iOS copies each opened file to the Inbox and never removes it. */
@@ -33,7 +49,7 @@ export function createOpenedFileSubscriber(): FileExchange['subscribeToOpenedFil
   async function handleLaunch(): Promise<void> {
     const launchUri = await Linking.getInitialURL();
     if (launchUri && isDocumentUri(launchUri)) {
-      launchFiles.emit({ uri: launchUri });
+      launchFiles.emit(await describeFile(launchUri));
     }
     if (Platform.OS === 'ios') {
       await clearInbox(launchUri);
@@ -44,7 +60,7 @@ export function createOpenedFileSubscriber(): FileExchange['subscribeToOpenedFil
     const unsubscribe = launchFiles.subscribe(listener);
     const subscription = Linking.addEventListener('url', ({ url }) => {
       if (isDocumentUri(url)) {
-        listener({ uri: url });
+        runDetached('Reading an opened file', describeFile(url).then(listener));
       }
     });
     if (!isLaunchHandled) {

@@ -125,6 +125,7 @@ describe('opened files', () => {
 
   function emitUrl(url: string) {
     jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url });
+    return flushPromises();
   }
 
   beforeEach(() => {
@@ -135,15 +136,30 @@ describe('opened files', () => {
       .mockReturnValue({ remove: jest.fn() } as never);
   });
 
-  test('reports a file opened while the app runs', () => {
+  test('reports a file opened while the app runs', async () => {
     exchange.subscribeToOpenedFiles(listener);
-    emitUrl(CONTENT_URI);
+    await emitUrl(CONTENT_URI);
     expect(listener).toHaveBeenCalledWith({ uri: CONTENT_URI });
   });
 
-  test('ignores a URL that is not a file', () => {
+  test('reports the size that MainActivity appended to a content URI', async () => {
     exchange.subscribeToOpenedFiles(listener);
-    emitUrl('https://example.com/board');
+    await emitUrl(`${CONTENT_URI}#bytes=3000000000`);
+    expect(listener).toHaveBeenCalledWith({ uri: CONTENT_URI, bytes: 3e9 });
+  });
+
+  test('reports the size of an iOS launch file', async () => {
+    setPlatform('ios');
+    disk.files.set(BOARD_FILE.path, 'zip');
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(BOARD_URI);
+    exchange.subscribeToOpenedFiles(listener);
+    await flushPromises();
+    expect(listener).toHaveBeenCalledWith({ uri: BOARD_URI, bytes: 3 });
+  });
+
+  test('ignores a URL that is not a file', async () => {
+    exchange.subscribeToOpenedFiles(listener);
+    await emitUrl('https://example.com/board');
     expect(listener).not.toHaveBeenCalled();
   });
 
