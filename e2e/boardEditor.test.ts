@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findControl, pressControls } from './support/controls';
+import { pressControls } from './support/controls';
 import { openPreview } from './support/openPreview';
-import { reloadPreview, seedPreview } from './support/previewPage';
+import {
+  reloadPreview,
+  seedPreview,
+  waitUntilIdle,
+} from './support/previewPage';
 
 const ROW_HEIGHT = 86;
+/** Longer than any animated scroll. */
+const SCROLL_DURATION_MS = 1000;
 
 async function openEditor(page, stepCount) {
   await seedPreview(
@@ -25,7 +31,13 @@ async function openEditor(page, stepCount) {
   await pressControls(page, 'Edit');
 }
 
-async function dragRow(page, label, targetLabel) {
+async function scrollList(page, rowCount) {
+  await page.mouse.move(180, 500);
+  await page.mouse.wheel(0, rowCount * ROW_HEIGHT);
+  await page.waitForTimeout(SCROLL_DURATION_MS);
+}
+
+async function liftRow(page, label) {
   const handle = page.getByTestId(`drag-handle-${label}`);
   // After a drop, the list resets its drag state in an idle callback.
   await page.waitForTimeout(300);
@@ -34,8 +46,15 @@ async function dragRow(page, label, targetLabel) {
   );
   await handle.hover();
   await page.mouse.down();
-  // A scrolled list may scroll a little further when a row is lifted.
-  await page.waitForTimeout(1000);
+  await waitUntilIdle(page);
+}
+
+async function getRowTop(page, label) {
+  return (await page.getByTestId(`drag-handle-${label}`).boundingBox()).y;
+}
+
+async function dragRow(page, label, targetLabel) {
+  await liftRow(page, label);
   const { x, y, width, height } = await page
     .getByTestId(`drag-handle-${targetLabel}`)
     .boundingBox();
@@ -74,19 +93,71 @@ test('a step dragged with the mouse keeps its new position after a reload', asyn
 test('steps can be dragged repeatedly in a scrolled list', async context => {
   const page = await openPreview(context);
   await openEditor(page, 20);
-  await findControl(page, 'Step 1').hover();
-  await page.mouse.wheel(0, 7 * ROW_HEIGHT);
-  await page.waitForFunction(
-    () =>
-      document.querySelector('[aria-label^="Step 9,"]').getBoundingClientRect()
-        .top < 300,
-  );
+  await scrollList(page, 7);
 
   await dragRow(page, 'Step 9', 'Step 12');
   await waitUntilOrdered(page, [8, 10, 11, 12, 9, 13]);
   await dragRow(page, 'Step 9', 'Step 11');
 
   await waitUntilOrdered(page, [8, 10, 9, 11, 12, 13]);
+});
+
+test('lifting a row does not move a scrolled list', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 20);
+  await scrollList(page, 7);
+  const initialTop = await getRowTop(page, 'Step 8');
+
+  await liftRow(page, 'Step 9');
+  await page.waitForTimeout(SCROLL_DURATION_MS);
+
+  assert.equal(await getRowTop(page, 'Step 8'), initialTop);
+});
+
+test('lifting a row does not move a list that was scrolled back after a drag', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 20);
+  await scrollList(page, 12);
+  await dragRow(page, 'Step 14', 'Step 15');
+  await waitUntilOrdered(page, [15, 14]);
+  await scrollList(page, -5);
+  const initialTop = await getRowTop(page, 'Step 8');
+
+  await liftRow(page, 'Step 9');
+  await page.waitForTimeout(SCROLL_DURATION_MS);
+
+  assert.equal(await getRowTop(page, 'Step 8'), initialTop);
+});
+
+test('a row held at the bottom edge scrolls the list', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 20);
+  await scrollList(page, 7);
+
+  await liftRow(page, 'Step 9');
+  await page.mouse.move(40, 730, { steps: 6 });
+
+  await page.waitForFunction(
+    () =>
+      document
+        .querySelector('[aria-label^="Step 19,"]')
+        ?.getBoundingClientRect().bottom < window.innerHeight,
+  );
+});
+
+test('a row held at the top edge scrolls the list and drops first', async context => {
+  const page = await openPreview(context);
+  await openEditor(page, 20);
+  await scrollList(page, 7);
+
+  await liftRow(page, 'Step 9');
+  await page.mouse.move(40, 10, { steps: 6 });
+  await page.waitForFunction(
+    () => document.querySelector('input').getBoundingClientRect().top > 72,
+  );
+  await page.mouse.up();
+
+  await waitUntilOrdered(page, [9, 1, 2]);
 });
 
 test('a click on a handle leaves the rows usable', async context => {

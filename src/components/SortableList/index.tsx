@@ -1,8 +1,9 @@
 import {
-  type ForwardedRef,
   type ReactElement,
   type ReactNode,
+  type RefObject,
   useCallback,
+  useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
@@ -28,7 +29,7 @@ interface SortableListProps<Item> {
   footer?: ReactElement;
   /** `useBottomInset()` on a screen without a footer. */
   bottomInset?: number;
-  ref?: ForwardedRef<FlatList<Item>>;
+  ref?: RefObject<FlatList<Item> | null>;
 }
 
 /** Only a touch in the column of handles can drag; any other one scrolls. */
@@ -54,7 +55,9 @@ export function SortableList<Item extends { id: string }>({
   bottomInset = spacing.md,
   ref,
 }: SortableListProps<Item>): ReactNode {
-  const dragCorrections = useDragCorrections(onReorder);
+  const ownRef = useRef<FlatList<Item>>(null);
+  const listRef = ref ?? ownRef;
+  const dragCorrections = useDragCorrections(listRef, onReorder);
 
   const renderRow = useCallback(
     ({ item, drag, isActive }: RenderItemParams<Item>): ReactNode => {
@@ -79,7 +82,7 @@ export function SortableList<Item extends { id: string }>({
 
   return (
     <DraggableFlatList
-      ref={ref}
+      ref={listRef}
       data={items}
       keyExtractor={item => item.id}
       renderItem={renderRow}
