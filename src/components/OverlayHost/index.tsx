@@ -4,6 +4,7 @@ import { Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useOverlayStore } from '../../store/overlayStore';
 import { Toast } from '../Toast';
+import { OverlayLayer } from './OverlayLayer';
 import { useIsSystemUiOpen } from './useIsSystemUiOpen';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = [
@@ -13,7 +14,7 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 ];
 
 /**
- * Shows the top `Overlay`, and the toast above it. All overlays share one
+ * Stacks each `Overlay`, and the toast above them. All overlays share one
  * `Modal` because iOS refuses to present a second one, which would hide
  * "Time's up" behind an open dialog.
  */
@@ -45,24 +46,21 @@ export function OverlayHost(): ReactNode {
       onRequestClose={() => topEntry?.onClose()}
     >
       <GestureHandlerRootView>
-        {entries.map(entry => (
-          <View
-            key={entry.id}
-            collapsable={false}
-            tabIndex={-1}
-            onAccessibilityEscape={entry.onClose}
-            style={entry === topEntry ? styles.visible : styles.hidden}
-          >
-            {entry.content}
-          </View>
-        ))}
+        <View collapsable={false} style={styles.layers}>
+          {entries.map(entry => (
+            <OverlayLayer
+              key={entry.id}
+              isTop={entry === topEntry}
+              onClose={entry.onClose}
+            >
+              {entry.content}
+            </OverlayLayer>
+          ))}
+        </View>
         <Toast />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  visible: { flex: 1, outlineWidth: 0 },
-  hidden: { display: 'none' },
-});
+const styles = StyleSheet.create({ layers: { flex: 1 } });
