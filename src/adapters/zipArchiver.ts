@@ -4,6 +4,7 @@ export interface ZipEntry {
   /** Unpacked size in bytes. */
   size: number;
   isDirectory: boolean;
+  isEncrypted?: boolean;
 }
 
 /** Receives the completed fraction, from 0 to 1. */

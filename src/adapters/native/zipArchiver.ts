@@ -33,10 +33,11 @@ export const zipArchiver: ZipArchiver = {
   },
   async listEntries(zipPath) {
     const entries = await listContents(zipPath);
-    return entries.map(({ path, size, isDirectory }) => ({
+    return entries.map(({ path, size, isDirectory, isEncrypted }) => ({
       path,
       size,
       isDirectory,
+      isEncrypted,
     }));
   },
   async extractZip(zipPath, targetDirectory, onProgress) {

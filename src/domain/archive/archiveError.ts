@@ -5,6 +5,7 @@ type ArchiveProblem =
   | 'missingMedia'
   | 'unsupportedMedia'
   | 'tooLarge'
+  | 'encrypted'
   | 'multipleArchives';
 
 /** An archive was refused. `problem` selects the text that the user reads. */

@@ -6,6 +6,7 @@ interface ListedEntry {
   path: string;
   size: number;
   isDirectory: boolean;
+  isEncrypted?: boolean;
 }
 
 export interface ArchiveLayout {
@@ -75,6 +76,9 @@ export function inspectListing(entries: readonly ListedEntry[]): ArchiveLayout {
       'multipleArchives',
       `found both "${mainPath}" and "${otherPath}"`,
     );
+  }
+  if (entries.some(({ isEncrypted }) => isEncrypted)) {
+    throw new ArchiveError('encrypted', 'an entry needs a password');
   }
 
   const size = {
