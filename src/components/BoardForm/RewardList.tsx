@@ -3,7 +3,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type BoardValues, getMaxItemCount } from '../../domain/boardDraft';
 import { useOpenBoardItemEditor } from '../../hooks/useOpenBoardItemEditor';
@@ -17,13 +17,25 @@ import { Section } from '../Section';
 import { SortableRow } from '../SortableRow';
 import { useItemRowContent } from './useItemRowContent';
 
+/** The menu that adds a reward, or the menu of one reward. */
+export type RewardMenu = { kind: 'add' } | { kind: 'row'; rewardId: string };
+
+interface RewardListProps {
+  values: BoardValues;
+  openMenu: RewardMenu | null;
+  onMenuChange(menu: RewardMenu | null): void;
+}
+
 /** A schedule's rewards, which are its `choice` items. */
-export function RewardList({ values }: { values: BoardValues }): ReactNode {
+export function RewardList({
+  values,
+  openMenu,
+  onMenuChange,
+}: RewardListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openItemEditor = useOpenBoardItemEditor();
   const getRowContent = useItemRowContent();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const rewards = values.items.choice;
   const maxCount = getMaxItemCount(values, 'choice');
 
@@ -38,6 +50,13 @@ export function RewardList({ values }: { values: BoardValues }): ReactNode {
           {...getRowContent(reward)}
           index={index}
           rowCount={rewards.length}
+          menuState={[
+            openMenu?.kind === 'row' && openMenu.rewardId === reward.id,
+            isOpen =>
+              onMenuChange(
+                isOpen ? { kind: 'row', rewardId: reward.id } : null,
+              ),
+          ]}
           onMove={targetIndex =>
             setBoardItems('choice', moveElement(rewards, index, targetIndex))
           }
@@ -55,11 +74,11 @@ export function RewardList({ values }: { values: BoardValues }): ReactNode {
             icon={Gift}
             title={t('boardEditor.addReward')}
             description={t('boardEditor.lists.reward.empty')}
-            onPress={() => setIsMenuOpen(true)}
+            onPress={() => onMenuChange({ kind: 'add' })}
           />
         </ListCard>
       )}
-      {isMenuOpen && (
+      {openMenu?.kind === 'add' && (
         <ActionSheet
           title={t('boardEditor.addReward')}
           actions={[
@@ -75,7 +94,7 @@ export function RewardList({ values }: { values: BoardValues }): ReactNode {
               onPress: () => openItemEditor({ role: 'choice' }),
             },
           ]}
-          onClose={() => setIsMenuOpen(false)}
+          onClose={() => onMenuChange(null)}
         />
       )}
     </Section>

@@ -8,7 +8,6 @@ import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
-import { RewardList } from './RewardList';
 
 export function ScheduleOptions({
   values,
@@ -47,7 +46,6 @@ export function ScheduleOptions({
           }
         />
       </ListCard>
-      <RewardList values={values} />
     </>
   );
 }

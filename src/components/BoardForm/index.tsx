@@ -25,9 +25,12 @@ import { DurationField } from '../DurationField';
 import { EditorFrame } from '../EditorFrame';
 import { SortableList } from '../SortableList';
 import { TextField } from '../TextField';
+import type { ImageField } from './BoardPicture';
 import { BoardPictures } from './BoardPictures';
 import { ListFooter } from './ListFooter';
 import { ListHeader } from './ListHeader';
+import { PictureSheet } from './PictureSheet';
+import { RewardList, type RewardMenu } from './RewardList';
 import { ScheduleOptions } from './ScheduleOptions';
 import { SizeOptions } from './SizeOptions';
 import { useItemRowContent } from './useItemRowContent';
@@ -57,9 +60,12 @@ export function BoardForm({
   const { type, name, waitSeconds } = values.options;
   const [role, setRole] = useState(LIST_ROLES[type][0]);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [rewardMenu, setRewardMenu] = useState<RewardMenu | null>(null);
+  const [editedImageField, setEditedImageField] = useState<ImageField | null>(
+    null,
+  );
   const nameInput = useRef<TextInput>(null);
   const list = useRef<FlatList<DraftItem>>(null);
-  const optionsColumn = useRef<ScrollView>(null);
   const getRowContent = useItemRowContent();
   // Stable, so that typing the name does not render every row.
   const reorderItems = useCallback(
@@ -74,38 +80,34 @@ export function BoardForm({
     setHasSubmitted(true);
     if (nameError) {
       list.current?.scrollToOffset({ offset: 0 });
-      optionsColumn.current?.scrollTo({ y: 0 });
       nameInput.current?.focus();
     } else {
       saveMutation.mutate(draft);
     }
   }
 
-  const mainFields = (
-    <>
-      <TextField
-        ref={nameInput}
-        label={t('common.name')}
-        value={name}
-        characterLimit={MAX_BOARD_NAME_LENGTH}
-        error={hasSubmitted ? nameError : null}
-        returnKeyType="done"
-        onChangeText={text => updateBoardOptions({ name: text })}
-      />
-      {type === 'waiting' && (
-        <DurationField
-          label={t('boardEditor.waitTime')}
-          seconds={waitSeconds}
-          onChange={seconds => updateBoardOptions({ waitSeconds: seconds })}
-        />
-      )}
-    </>
+  const waitTimeField = type === 'waiting' && (
+    <DurationField
+      label={t('boardEditor.waitTime')}
+      seconds={waitSeconds}
+      onChange={seconds => updateBoardOptions({ waitSeconds: seconds })}
+    />
   );
+  // A change of `isWide` remounts these fields, so they must hold no state.
   const optionFields = (
     <>
-      {type === 'schedule' && <ScheduleOptions values={values} />}
+      {type === 'schedule' && (
+        <>
+          <ScheduleOptions values={values} />
+          <RewardList
+            values={values}
+            openMenu={rewardMenu}
+            onMenuChange={setRewardMenu}
+          />
+        </>
+      )}
       {hasSizeLevels(values.options) && <SizeOptions values={values} />}
-      <BoardPictures values={values} />
+      <BoardPictures values={values} onEdit={setEditedImageField} />
     </>
   );
 
@@ -117,18 +119,6 @@ export function BoardForm({
       onSave={submitForm}
     >
       <View style={styles.columns}>
-        {isWide && (
-          <View style={styles.column}>
-            <ScrollView
-              ref={optionsColumn}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.options}
-            >
-              {mainFields}
-              {optionFields}
-            </ScrollView>
-          </View>
-        )}
         <SortableList
           ref={list}
           items={values.items[role]}
@@ -136,7 +126,16 @@ export function BoardForm({
           onReorder={reorderItems}
           header={
             <View style={styles.header}>
-              {!isWide && mainFields}
+              <TextField
+                ref={nameInput}
+                label={t('common.name')}
+                value={name}
+                characterLimit={MAX_BOARD_NAME_LENGTH}
+                error={hasSubmitted ? nameError : null}
+                returnKeyType="done"
+                onChangeText={text => updateBoardOptions({ name: text })}
+              />
+              {!isWide && waitTimeField}
               <ListHeader
                 values={values}
                 roles={LIST_ROLES[type]}
@@ -152,7 +151,25 @@ export function BoardForm({
             </View>
           }
         />
+        {isWide && (
+          <View style={styles.column}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.options}
+            >
+              {waitTimeField}
+              {optionFields}
+            </ScrollView>
+          </View>
+        )}
       </View>
+      {editedImageField && (
+        <PictureSheet
+          values={values}
+          field={editedImageField}
+          onClose={() => setEditedImageField(null)}
+        />
+      )}
     </EditorFrame>
   );
 }
@@ -160,7 +177,12 @@ export function BoardForm({
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
-  options: { gap: spacing.lg, padding: spacing.md, paddingTop: spacing.xs },
+  options: {
+    gap: spacing.lg,
+    padding: spacing.md,
+    paddingLeft: spacing.sm,
+    paddingTop: spacing.xs,
+  },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   footer: { gap: spacing.lg },
 });

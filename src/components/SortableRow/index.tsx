@@ -42,6 +42,8 @@ interface SortableRowProps extends RowContent {
   /** Without it the row has no drag handle. */
   onDragStart?(): void;
   isDragging?: boolean;
+  /** Replaces the row's own state, for a menu that must outlive the row. */
+  menuState?: [isOpen: boolean, setIsOpen: (isOpen: boolean) => void];
 }
 
 /** A card whose menu and accessibility actions move it within its list. */
@@ -56,11 +58,13 @@ export function SortableRow({
   onMove,
   onDragStart,
   isDragging = false,
+  menuState,
 }: SortableRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const ownMenuState = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = menuState ?? ownMenuState;
 
   const menuActions = [
     index > 0 && {
