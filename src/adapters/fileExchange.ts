@@ -18,7 +18,8 @@ export interface FileExchange {
   /**
    * Opens the share sheet. `file.path` is inside the cache directory and ends
    * in the name that the recipient sees. The recipient may still be reading
-   * the file after this resolves. False when the user dismissed the sheet.
+   * the file after this resolves. False when the user dismissed the sheet, and
+   * on Android also when the chosen app returns no result, as many do.
    */
   shareFile(file: TemporaryFile): Promise<boolean>;
   /** Opens "Save to Files". False when cancelled. */

@@ -31,7 +31,7 @@ export async function sendNewFile(
 ): Promise<boolean> {
   const { transfers } = core;
   const directory = await transfers.createTemporaryDirectory();
-  let isShared = false;
+  let hasOpenedShareSheet = false;
   try {
     const file = await createFile(directory);
     if (signal?.aborted) {
@@ -40,11 +40,12 @@ export async function sendNewFile(
     if (destination === 'save') {
       return await transfers.saveFile(file);
     }
-    isShared = await transfers.shareFile(file);
+    const isShared = await transfers.shareFile(file);
+    hasOpenedShareSheet = true;
     return isShared;
   } finally {
-    // The recipient of a shared file may still be reading it.
-    if (!isShared) {
+    // A recipient may still be reading the file, even when `isShared` is false.
+    if (!hasOpenedShareSheet) {
       await removeTemporaryPath(core, directory);
     }
   }

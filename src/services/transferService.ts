@@ -9,7 +9,7 @@ export interface TransferService {
   createTemporaryDirectory(): Promise<string>;
   /** For launch only: a recipient may read a shared file long after sharing. */
   removeTemporaryDirectories(): Promise<void>;
-  /** Opens the share sheet. False when the user dismissed it. */
+  /** Opens the share sheet. False unless a recipient confirmed the file. */
   shareFile(file: TemporaryFile): Promise<boolean>;
   /** Opens "Save to Files". False when the user cancelled. */
   saveFile(file: TemporaryFile): Promise<boolean>;
