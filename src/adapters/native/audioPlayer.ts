@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { Sound } from 'react-native-nitro-sound';
+import { MAX_RECORDING_MS } from '../../domain/limits';
 import type { MediaSource } from '../../domain/types';
 import type { AudioPlayer } from '../audioPlayer';
 import { locateAsset } from './bundledAsset';
@@ -7,6 +8,12 @@ import { getFilePath, isFileUri } from './fileUri';
 
 /** Must equal `applicationId` in android/app/build.gradle. */
 const ANDROID_APPLICATION_ID = 'app.daybird';
+
+/**
+ * The library sends no event when Android's player fails mid-sound or a call
+ * interrupts iOS's. No sound lasts this long, so it then counts as ended.
+ */
+const END_TIMEOUT_MS = MAX_RECORDING_MS + 5000;
 
 type ResolvePlayback = (outcome: 'ended' | 'stopped') => void;
 
@@ -50,10 +57,12 @@ export function createAudioPlayer(): AudioPlayer {
 
   return {
     play(source) {
-      return new Promise((resolve, reject) => {
+      let timeout: ReturnType<typeof setTimeout>;
+      return new Promise<'ended' | 'stopped'>((resolve, reject) => {
+        timeout = setTimeout(() => resolve('ended'), END_TIMEOUT_MS);
         replaceCurrent(resolve);
         mutex.runExclusive(() => startPlayback(source, resolve)).catch(reject);
-      });
+      }).finally(() => clearTimeout(timeout));
     },
     async stop() {
       replaceCurrent(null);

@@ -24,6 +24,7 @@ function endPlayback(playbackIndex: number) {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 });
 
 test.each([
@@ -56,6 +57,13 @@ test('resolves with ended when the sound ends', async () => {
   await flushPromises();
   endPlayback(0);
   expect(await playback).toBe('ended');
+});
+
+test('resolves with ended when an interrupted sound reports no end', async () => {
+  const onSettled = jest.fn();
+  createAudioPlayer().play(FIRST_SOURCE).then(onSettled);
+  await jest.advanceTimersByTimeAsync(35_000);
+  expect(onSettled).toHaveBeenCalledWith('ended');
 });
 
 test('resolves with stopped after stop', async () => {
