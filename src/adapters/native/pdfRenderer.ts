@@ -2,7 +2,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import { lightColors } from '../../theme/colors';
 import type { PdfRenderer } from '../pdfRenderer';
 import { locateAsset } from './bundledAsset';
-import { fileStorage, readBase64 } from './fileStorage';
+import { classifyWriteError, fileStorage, readBase64 } from './fileStorage';
 
 /** Android's WebView serves app resources here, to a page with a file base URL. */
 const ANDROID_RESOURCE_URL = 'file:///android_res/';
@@ -44,6 +44,8 @@ export const pdfRenderer: PdfRenderer = {
       bgColor: lightColors.background,
       shouldPrintBackgrounds: true,
       baseURL: ANDROID_RESOURCE_URL,
+    }).catch(async (error: unknown) => {
+      throw await classifyWriteError(error, targetPath);
     });
     try {
       await fileStorage.moveFile(filePath, targetPath);

@@ -2,10 +2,27 @@ import { open } from '@op-engineering/op-sqlite';
 import { StorageFullError } from '../../domain/errors';
 import type { SqlDriver, SqlRow } from '../sqlDriver';
 import { hasErrorCode } from './errorCode';
-import { fileStorage, prepareDataDirectory } from './fileStorage';
+import {
+  classifyWriteError,
+  fileStorage,
+  prepareDataDirectory,
+} from './fileStorage';
 
 const DATABASE_FILE_NAME = 'daybird.sqlite';
+const SQLITE_IOERR = 10;
 const SQLITE_FULL = 13;
+const SQLITE_CANTOPEN = 14;
+
+/** On a full disk, creating or syncing the journal fails with another code than SQLITE_FULL. */
+async function classifySqlError(error: unknown): Promise<unknown> {
+  if (hasErrorCode(error, SQLITE_FULL)) {
+    return new StorageFullError('a database write', { cause: error });
+  }
+  return hasErrorCode(error, SQLITE_IOERR) ||
+    hasErrorCode(error, SQLITE_CANTOPEN)
+    ? classifyWriteError(error, DATABASE_FILE_NAME)
+    : error;
+}
 
 export async function openSqlDriver(): Promise<SqlDriver> {
   await prepareDataDirectory();
@@ -21,9 +38,7 @@ export async function openSqlDriver(): Promise<SqlDriver> {
         // The schema has no BLOB column, and SQLite returns no booleans.
         return rows as SqlRow[];
       } catch (error) {
-        throw hasErrorCode(error, SQLITE_FULL)
-          ? new StorageFullError('a database write', { cause: error })
-          : error;
+        throw await classifySqlError(error);
       }
     },
     close: () => connection.closeAsync(),

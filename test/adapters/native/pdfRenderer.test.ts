@@ -1,5 +1,6 @@
 import { generatePDF } from 'react-native-html-to-pdf';
 import { pdfRenderer } from '../../../src/adapters/native/pdfRenderer';
+import { StorageFullError } from '../../../src/domain/errors';
 import { createBundledSource } from './support/assets';
 import { disk, resetDisk } from './support/blobUtilMock';
 
@@ -73,4 +74,12 @@ test('removes the rendered file when it cannot be moved', async () => {
   disk.files.set(REQUEST.targetPath, 'old');
   await expect(pdfRenderer.renderPdf(REQUEST)).rejects.toThrow();
   expect([...disk.files]).toEqual([[REQUEST.targetPath, 'old']]);
+});
+
+test('reports a rendering that fills the disk as full storage', async () => {
+  disk.freeBytes = 0;
+  jest.mocked(generatePDF).mockRejectedValue(new Error('Please retry'));
+  await expect(pdfRenderer.renderPdf(REQUEST)).rejects.toThrow(
+    StorageFullError,
+  );
 });

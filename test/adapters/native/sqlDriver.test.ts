@@ -1,7 +1,7 @@
 import { open } from '@op-engineering/op-sqlite';
 import { openSqlDriver } from '../../../src/adapters/native/sqlDriver';
 import { StorageFullError } from '../../../src/domain/errors';
-import { blobUtil, resetDisk } from './support/blobUtilMock';
+import { blobUtil, disk, resetDisk } from './support/blobUtilMock';
 import { createNativeError, setPlatform } from './support/platform';
 
 jest.mock(
@@ -57,4 +57,25 @@ test('passes on another SQLite error', async () => {
   connection.execute.mockRejectedValue(constraintError);
   const driver = await openSqlDriver();
   await expect(driver.execute('COMMIT')).rejects.toBe(constraintError);
+});
+
+describe.each([
+  ['SQLITE_IOERR', 10],
+  ['SQLITE_CANTOPEN', 14],
+])('%s', (name, code) => {
+  const error = createNativeError(name, code);
+  beforeEach(() => {
+    connection.execute.mockRejectedValue(error);
+  });
+
+  test('is reported as full storage on a full disk', async () => {
+    const driver = await openSqlDriver();
+    disk.freeBytes = 0;
+    await expect(driver.execute('COMMIT')).rejects.toThrow(StorageFullError);
+  });
+
+  test('is passed on while there is free space', async () => {
+    const driver = await openSqlDriver();
+    await expect(driver.execute('COMMIT')).rejects.toBe(error);
+  });
 });
