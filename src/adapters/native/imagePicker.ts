@@ -26,13 +26,10 @@ const PICKER_OPTIONS: OptionsCommon = {
 const ANDROID_CACHE_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** Android leaves a full copy of each original, with its location, in the cache. */
-async function removeOriginalCopies(pickedPath: string): Promise<void> {
+async function removeOriginalCopies(pickedName?: string): Promise<void> {
   const { cacheDirectory } = fileStorage;
   for (const name of await fileStorage.listDirectory(cacheDirectory)) {
-    if (
-      name.startsWith(ANDROID_CACHE_FILE_PREFIX) &&
-      name !== getFileName(pickedPath)
-    ) {
+    if (name.startsWith(ANDROID_CACHE_FILE_PREFIX) && name !== pickedName) {
       await fileStorage.removePath(`${cacheDirectory}/${name}`);
     }
   }
@@ -60,7 +57,7 @@ async function acceptAsset(asset: Asset, path: string): Promise<TemporaryFile> {
     await fileStorage.removePath(path);
     throw pickError;
   } finally {
-    await removeOriginalCopies(path);
+    await removeOriginalCopies(getFileName(path));
   }
 }
 
@@ -89,10 +86,12 @@ export const imagePicker: ImagePicker = {
 
     const asset = assets?.[0];
     if (!asset?.uri) {
-      throw await classifyWriteError(
+      const pickError = await classifyWriteError(
         new Error(`The picker returned no image: ${errorMessage ?? errorCode}`),
         fileStorage.cacheDirectory,
       );
+      await removeOriginalCopies();
+      throw pickError;
     }
     const file = await acceptAsset(asset, getFilePath(asset.uri));
     return { status: 'picked', file };

@@ -146,3 +146,10 @@ test('does not open a denied camera on iOS', async () => {
   expect(await imagePicker.pickImage('camera')).toEqual({ status: 'denied' });
   expect(launchCamera).not.toHaveBeenCalled();
 });
+
+test("removes Android's copy of the original when the picker fails", async () => {
+  disk.files.set(PICKED_PATH, 'original');
+  jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'others' });
+  await expect(imagePicker.pickImage('gallery')).rejects.toThrow('no image');
+  expect(disk.files.size).toBe(0);
+});
