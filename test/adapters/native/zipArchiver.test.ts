@@ -1,4 +1,4 @@
-import { subscribe, unzip, zip } from 'react-native-zip-archive';
+import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 import { zipArchiver } from '../../../src/adapters/native/zipArchiver';
 import { StorageFullError } from '../../../src/domain/errors';
 import { disk, resetDisk } from './support/blobUtilMock';
@@ -8,6 +8,7 @@ jest.mock(
   () => require('./support/blobUtilMock').blobUtil,
 );
 jest.mock('react-native-zip-archive', () => ({
+  listContents: jest.fn(),
   subscribe: jest.fn(),
   unzip: jest.fn(),
   zip: jest.fn(),
@@ -64,4 +65,21 @@ test('stops listening for progress after a failure', async () => {
     zipArchiver.extractZip('/board.zip', '/target', jest.fn()),
   ).rejects.toThrow();
   expect(subscription.remove).toHaveBeenCalled();
+});
+
+test('reports that an entry is encrypted', async () => {
+  jest
+    .mocked(listContents)
+    .mockResolvedValueOnce([
+      {
+        path: 'manifest.json',
+        size: 9,
+        compressedSize: 9,
+        isDirectory: false,
+        isEncrypted: true,
+      },
+    ]);
+  expect(await zipArchiver.listEntries('/board.zip')).toMatchObject([
+    { isEncrypted: true },
+  ]);
 });

@@ -51,3 +51,12 @@ test('two dots inside a name are allowed', () => {
     'Wait.../manifest.json',
   );
 });
+
+test.each(['manifest.json', 'Swim.cwboard'])(
+  'a zip whose %s needs a password is refused as encrypted',
+  path => {
+    expect(() =>
+      inspectListing([{ ...createEntry(path), isEncrypted: true }]),
+    ).toThrow(expect.objectContaining({ problem: 'encrypted' }));
+  },
+);
