@@ -3,12 +3,16 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import type { Adapters } from './src/adapters';
 import { ConfirmationHost } from './src/components/ConfirmationHost';
 import { LockProvider } from './src/components/LockProvider';
 import { OverlayHost } from './src/components/OverlayHost';
 import { ServicesProvider } from './src/components/ServicesProvider';
+import { SettingsProvider } from './src/components/SettingsProvider';
 import { createQueryClient } from './src/hooks/queries/queryClient';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashScreen } from './src/screens/CrashScreen';
@@ -20,14 +24,16 @@ export function App({ adapters }: { adapters: Adapters }): ReactNode {
     <ErrorBoundary FallbackComponent={CrashScreen}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <GestureHandlerRootView>
               <ServicesProvider adapters={adapters}>
-                <LockProvider>
-                  <RootNavigator />
-                  <ConfirmationHost />
-                  <OverlayHost />
-                </LockProvider>
+                <SettingsProvider>
+                  <LockProvider>
+                    <RootNavigator />
+                    <ConfirmationHost />
+                    <OverlayHost />
+                  </LockProvider>
+                </SettingsProvider>
               </ServicesProvider>
             </GestureHandlerRootView>
           </SafeAreaProvider>

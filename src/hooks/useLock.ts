@@ -11,8 +11,9 @@ type RunGuardedAction = (action: () => void) => void;
 
 export function useIsLocked(): boolean {
   const settings = useSettings();
-  const override = useLockStore(state => state.override);
-  return override === null ? isLockEnabled(settings) : override === 'locked';
+  return useLockStore(({ override }) =>
+    override === null ? isLockEnabled(settings) : override === 'locked',
+  );
 }
 
 function useGuardedAction(scope: PasscodeRequest['scope']): RunGuardedAction {

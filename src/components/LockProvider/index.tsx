@@ -42,7 +42,8 @@ function cancelAdultAction(): void {
 export function LockProvider({ children }: PropsWithChildren): ReactNode {
   const isLocked = useIsLocked();
   const isEnabled = isLockEnabled(useSettings());
-  const { request, isActionAuthorized } = useLockStore();
+  const request = useLockStore(state => state.request);
+  const isActionAuthorized = useLockStore(state => state.isActionAuthorized);
 
   useAccessExpiry(isEnabled && !isLocked, revokeAccess);
   useAccessExpiry(request !== null, cancelAdultAction);

@@ -1,8 +1,5 @@
-import {
-  type UseMutationResult,
-  useMutation,
-  useSuspenseQuery,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 import type { ChildProfile } from '../../domain/types';
 import type { ProfileOptions } from '../../services/profileService';
 import { clearProfileDraft } from '../../store/profileDraftStore';
@@ -10,13 +7,10 @@ import { useServices } from '../useServices';
 import { ALL_QUERIES, profileKeys } from './queryKeys';
 import { useSettings } from './settingsQueries';
 
-/** Loaded at launch, so it never suspends. */
+export const ProfilesContext = createContext<ChildProfile[]>([]);
+
 export function useProfiles(): ChildProfile[] {
-  const { profiles } = useServices();
-  return useSuspenseQuery({
-    queryKey: profileKeys.all,
-    queryFn: profiles.listProfiles,
-  }).data;
+  return useContext(ProfilesContext);
 }
 
 export function useCurrentProfile(): ChildProfile {

@@ -1,19 +1,17 @@
-import {
-  type UseMutationResult,
-  useMutation,
-  useSuspenseQuery,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 import type { Settings } from '../../domain/types';
 import { useServices } from '../useServices';
 import { settingsKeys } from './queryKeys';
 
-/** Loaded at launch, so it never suspends. */
+export const SettingsContext = createContext<Settings | null>(null);
+
 export function useSettings(): Settings {
-  const { settings } = useServices();
-  return useSuspenseQuery({
-    queryKey: settingsKeys.all,
-    queryFn: settings.getSettings,
-  }).data;
+  const settings = useContext(SettingsContext);
+  if (!settings) {
+    throw new Error('useSettings was called outside SettingsProvider');
+  }
+  return settings;
 }
 
 export function useUpdateSettings(): UseMutationResult<
