@@ -21,11 +21,15 @@ export interface ScheduleActions {
   speakItem(item: BoardItem): void;
   chooseReward(reward: BoardItem): void;
   finishStep(step: BoardItem): void;
+  /** Finishes `step` once the child has seen its check mark, which `showCheckMark` fills. */
+  checkStep(step: BoardItem, showCheckMark: () => void): void;
   /** A child may undo a done step; only an adult may undo "Not today". */
   undoStep(step: BoardItem): void;
   skipStep(step: BoardItem): void;
   resetSchedule(): void;
 }
+
+const CHECK_MARK_DURATION_MS = 150;
 
 /** The result is stable, so that finishing one step does not re-render the others. */
 export function useScheduleActions(
@@ -38,23 +42,28 @@ export function useScheduleActions(
   const guardTap = useTapGuard();
   const runAsAdult = useAdultAction();
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    function markDone(step: BoardItem): void {
+      mutations.setStepProgress({
+        stepId: step.id,
+        progress: getDoneProgress(clock.getTime()),
+      });
+      AccessibilityInfo.announceForAccessibility(
+        t('schedule.stepDone', { label: getSpokenLabel(step) }),
+      );
+    }
+    return {
       speakItem: item =>
         playVoice(
           item.audioId,
           item.isSkipped ? getStockAudioId('prompt_not_today') : null,
         ),
       chooseReward: reward => guardTap(() => mutations.chooseReward(reward.id)),
-      finishStep: step =>
+      finishStep: step => guardTap(() => markDone(step)),
+      checkStep: (step, showCheckMark) =>
         guardTap(() => {
-          mutations.setStepProgress({
-            stepId: step.id,
-            progress: getDoneProgress(clock.getTime()),
-          });
-          AccessibilityInfo.announceForAccessibility(
-            t('schedule.stepDone', { label: getSpokenLabel(step) }),
-          );
+          showCheckMark();
+          setTimeout(() => markDone(step), CHECK_MARK_DURATION_MS);
         }),
       undoStep(step) {
         function clearProgress(): void {
@@ -83,7 +92,6 @@ export function useScheduleActions(
             onConfirm: mutations.resetSchedule,
           }),
         ),
-    }),
-    [clock, guardTap, mutations, runAsAdult, playVoice, t],
-  );
+    };
+  }, [clock, guardTap, mutations, runAsAdult, playVoice, t]);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { finishSteps } from '../support/boards';
 import { allowConsoleErrors } from '../support/consoleErrors';
 import {
   enterPasscode,
@@ -175,7 +176,7 @@ describe('an adult action in a player', () => {
   async function authorizeReset() {
     const app = await renderLockedApp();
     await pressButton('Morning routine');
-    await pressButton(/^Finish Wake/);
+    await finishSteps(app, 'Wake up');
     await pressButton('Reset');
     await enterPasscode();
     expect(queryButton('Start again')).toBeOnTheScreen();

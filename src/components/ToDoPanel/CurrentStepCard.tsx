@@ -55,7 +55,7 @@ export function CurrentStepCard({
           )}
         </LargeCardFace>
         <View style={styles.finishButton}>
-          <FinishButton isCurrent step={step} onFinish={actions.finishStep} />
+          <FinishButton isCurrent step={step} onCheck={actions.checkStep} />
         </View>
       </View>
       {hasTimer && (

@@ -66,7 +66,7 @@ export const StepRow = memo(function StepRowContent({
   return (
     <SwipeToFinish step={step} onFinish={actions.finishStep} style={styles.row}>
       {face}
-      <FinishButton step={step} onFinish={actions.finishStep} />
+      <FinishButton step={step} onCheck={actions.checkStep} />
     </SwipeToFinish>
   );
 });
