@@ -22,6 +22,7 @@ import {
   type FeelingOptions,
   QUESTION_AUDIO_IDS,
 } from '../../utils/feelingOptions';
+import { runAfterRender } from '../../utils/runAfterRender';
 import { AppText } from '../AppText';
 import { FeelingCards } from '../FeelingCards';
 import { SizeMeter } from '../SizeMeter';
@@ -49,9 +50,11 @@ export function FeelingStep({
 
   function selectOption(option: FeelingCard | SizeOption): void {
     updateSelection(store, { [field]: option });
-    playVoice(
-      option.audioId,
-      isLastStep ? getStockAudioId('prompt_is_this_right') : null,
+    runAfterRender(() =>
+      playVoice(
+        option.audioId,
+        isLastStep ? getStockAudioId('prompt_is_this_right') : null,
+      ),
     );
   }
 

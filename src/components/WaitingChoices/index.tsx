@@ -6,6 +6,7 @@ import { useTimerMutation } from '../../hooks/queries/timerQueries';
 import { useChosenItemId } from '../../hooks/useTimer';
 import { useVoice } from '../../hooks/useVoice';
 import { spacing } from '../../theme';
+import { runAfterRender } from '../../utils/runAfterRender';
 import { AppText } from '../AppText';
 import { Grid } from '../Grid';
 import { ChoiceCard } from './ChoiceCard';
@@ -34,9 +35,11 @@ export function WaitingChoices({
   const chooseItem = useCallback(
     ({ id, audioId }: BoardItem) => {
       setPendingItemId(id);
-      playVoice(audioId);
-      mutate(timers => timers.chooseItem(boardId, id), {
-        onSettled: () => setPendingItemId(null),
+      runAfterRender(() => {
+        playVoice(audioId);
+        mutate(timers => timers.chooseItem(boardId, id), {
+          onSettled: () => setPendingItemId(null),
+        });
       });
     },
     [boardId, mutate, playVoice],
