@@ -14,23 +14,11 @@ const tileColors = {
   tileBadge: '#FFFFFF',
   crossOut: '#D32F2F',
   boardTints: {
-    schedule: [
-      [0, '#FFF8D2'],
-      [1, '#FFE4B5'],
-    ],
-    waiting: [
-      [0, '#E8F3FF'],
-      [1, '#CFE4FF'],
-    ],
-    feelings: [
-      [0, '#F4EEFF'],
-      [1, '#E1D4FB'],
-    ],
-    scale: [
-      [0, '#E2F7F1'],
-      [1, '#C3ECE1'],
-    ],
-  } as Record<BoardType, GradientStops>,
+    schedule: { top: '#FFF8D2', bottom: '#FFE4B5' },
+    waiting: { top: '#E8F3FF', bottom: '#CFE4FF' },
+    feelings: { top: '#F4EEFF', bottom: '#E1D4FB' },
+    scale: { top: '#E2F7F1', bottom: '#C3ECE1' },
+  } satisfies Record<BoardType, { top: string; bottom: string }>,
   /** From the smallest size to the largest. Text on them is `onTile`. */
   sizeLevels: ['#F3EDFD', '#E8DDFA', '#DAC8F6', '#C9B0F1', '#B592EA'],
 };

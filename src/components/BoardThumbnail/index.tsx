@@ -3,7 +3,6 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getStockImageId } from '../../domain/stockIds';
 import type { BoardType } from '../../domain/types';
 import { radii, useTheme } from '../../theme';
-import { GradientFill } from '../GradientFill';
 import { Picture } from '../Picture';
 
 interface BoardThumbnailProps {
@@ -29,10 +28,14 @@ export function BoardThumbnail({
   pictureSize,
   style,
 }: BoardThumbnailProps): ReactNode {
-  const { colors } = useTheme();
+  const { top, bottom } = useTheme().colors.boardTints[type];
+  // An inset shadow draws the gradient without the six views of an SVG.
+  const tint = {
+    backgroundColor: top,
+    boxShadow: `inset 0px ${-pictureSize}px ${pictureSize}px ${-pictureSize / 4}px ${bottom}`,
+  };
   return (
-    <View style={[styles.tile, style]}>
-      <GradientFill stops={colors.boardTints[type]} />
+    <View style={[styles.tile, tint, style]}>
       <Picture
         imageId={imageId ?? getStockImageId(TYPE_IMAGE_KEYS[type])}
         size={pictureSize}
