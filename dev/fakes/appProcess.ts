@@ -23,15 +23,16 @@ export class AppProcess {
   /** Grows with each call and result. It is stable while the app is idle. */
   activityCount = 0;
   private isAlive = true;
-  private readonly cleanups: (() => void)[] = [];
+  private readonly cleanups = new Set<() => void>();
 
   addCleanup(cleanup: () => void): void {
-    this.cleanups.push(cleanup);
+    this.cleanups.add(cleanup);
   }
 
   kill(): void {
     this.isAlive = false;
-    this.cleanups.splice(0).forEach(cleanup => cleanup());
+    this.cleanups.forEach(cleanup => cleanup());
+    this.cleanups.clear();
   }
 
   bindAdapter<Adapter extends object>(adapter: Adapter): Adapter {
@@ -55,7 +56,10 @@ export class AppProcess {
           ? (method(listener) as Unsubscribe)
           : () => undefined;
         this.addCleanup(unsubscribe);
-        return unsubscribe;
+        return () => {
+          this.cleanups.delete(unsubscribe);
+          unsubscribe();
+        };
       };
     }
     return (...parameters) => {

@@ -13,6 +13,7 @@ export interface SqlStatement {
 const BEGIN_PATTERN = /^\s*BEGIN\b/i;
 const COMMIT_PATTERN = /^\s*(COMMIT|END)\b/i;
 const ROLLBACK_PATTERN = /^\s*ROLLBACK\b(?!.*\bTO\b)/i;
+const ROW_CHANGE_PATTERN = /^\s*(UPDATE|DELETE)\b/i;
 const WRITE_PATTERN =
   /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|DROP|ALTER|PRAGMA\s+user_version\s*=|WITH\b[\s\S]*\b(INSERT|UPDATE|DELETE)\b)/i;
 
@@ -23,7 +24,7 @@ const WRITE_PATTERN =
 export class FakeDatabase extends WriteFaults {
   /** While true, `openDriver` rejects. */
   isUnreadable = false;
-  /** Reports the modifying statements of each committed transaction. */
+  /** Reports the modifying statements of each committed transaction that changed the file. */
   readonly commits = new Emitter<SqlStatement[]>();
   private sqlite: Database;
   /** Held during a transaction, so that other drivers wait for its end. */
@@ -31,6 +32,8 @@ export class FakeDatabase extends WriteFaults {
   private transaction: { owner: SqlDriver; writes: SqlStatement[] } | null =
     null;
   private shouldFailCommit = false;
+  /** Like SQLite, the fake writes nothing for statements that match no row. */
+  private hasUnreportedChanges = false;
 
   constructor(private readonly sqlJs: SqlJsStatic) {
     super();
@@ -137,15 +140,24 @@ export class FakeDatabase extends WriteFaults {
 
     if (isWrite) {
       pendingWrites.push(statement);
+      this.hasUnreportedChanges ||=
+        !ROW_CHANGE_PATTERN.test(sql) || this.sqlite.getRowsModified() > 0;
     }
     if (BEGIN_PATTERN.test(sql)) {
       this.transaction = { owner: driver, writes: [] };
       this.transactionMutex.acquire();
     } else if (isCommit || (isWrite && this.transaction === null)) {
       this.endTransaction();
-      this.commits.emit(pendingWrites);
+      this.reportCommit(pendingWrites);
     }
     return rows;
+  }
+
+  private reportCommit(writes: SqlStatement[]): void {
+    if (this.hasUnreportedChanges) {
+      this.hasUnreportedChanges = false;
+      this.commits.emit(writes);
+    }
   }
 
   /** `PRAGMA max_page_count` makes SQLite itself report a full disk. */

@@ -51,15 +51,14 @@ export function useRemainingSeconds(
 
   const subscribe = useCallback(
     (onTick: () => void) => {
+      if (!isVisible || !isRunning(timer)) {
+        return () => undefined;
+      }
       let timeout: ReturnType<typeof setTimeout> | undefined;
       function tick(): void {
         clearTimeout(timeout);
         onTick();
-        if (
-          isVisible &&
-          isRunning(timer) &&
-          appLifecycle.getState() === 'foreground'
-        ) {
+        if (appLifecycle.getState() === 'foreground') {
           const remainingMs = getRemainingMs(timer, clock.getTime());
           timeout = setTimeout(tick, remainingMs % SECOND_MS || SECOND_MS);
         }
