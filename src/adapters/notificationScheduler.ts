@@ -29,7 +29,7 @@ export interface NotificationScheduler {
   schedule(notification: TimerNotification): Promise<void>;
   /** Removes the pending and the displayed notification with this id. */
   cancel(id: string): Promise<void>;
-  /** Ids that are scheduled and have not fired. */
+  /** Ids that are scheduled and have not fired, or that Android is known to have suppressed. */
   getPendingIds(): Promise<string[]>;
   /** Ids that are in the tray, or were pressed since they were last scheduled. */
   getShownIds?(): Promise<string[]>;

@@ -40,7 +40,7 @@ export function getNotificationId(boardId: string): string {
 }
 
 /**
- * The id to use while notifications are not granted. The system keeps no record
+ * The id to use while notifications are not granted. iOS keeps no record
  * of a notification that it suppressed, so the stored id carries that fact.
  */
 export function getBlockedNotificationId(boardId: string): string {

@@ -13,7 +13,7 @@ import { permissions } from './permissions';
 import { openSqlDriver } from './sqlDriver';
 import { zipArchiver } from './zipArchiver';
 
-export { registerNotificationHandlers } from './notificationPresses';
+export { registerNotificationHandlers } from './notificationEvents';
 
 export function createNativeAdapters(): Adapters {
   return {

@@ -1,8 +1,4 @@
-import notifee, {
-  EventType,
-  type Event,
-  type Notification,
-} from '@notifee/react-native';
+import notifee, { type Notification } from '@notifee/react-native';
 import type { Unsubscribe } from '../../domain/types';
 import { runDetached } from '../../utils/logError';
 import { createBufferedEmitter } from './bufferedEmitter';
@@ -17,7 +13,7 @@ const pressedIds = new Set<string>();
  * One press can arrive both as an event and as the initial notification. A
  * board reuses its id, so the scheduled timestamp tells its presses apart.
  */
-function reportPress({ id, data }: Notification): void {
+export function reportPress({ id, data }: Notification): void {
   const pressKey = `${id}@${data?.timestamp}`;
   if (id !== undefined && !reportedPressKeys.has(pressKey)) {
     reportedPressKeys.add(pressKey);
@@ -26,23 +22,11 @@ function reportPress({ id, data }: Notification): void {
   }
 }
 
-async function handleEvent({ type, detail }: Event): Promise<void> {
-  if (type === EventType.PRESS && detail.notification) {
-    reportPress(detail.notification);
-  }
-}
-
 async function reportLaunchPress(): Promise<void> {
   const launch = await notifee.getInitialNotification();
   if (launch) {
     reportPress(launch.notification);
   }
-}
-
-/** The entry point calls this once, outside any component. */
-export function registerNotificationHandlers(): void {
-  notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(handleEvent);
 }
 
 export function subscribeToPresses(

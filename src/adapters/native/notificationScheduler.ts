@@ -24,6 +24,7 @@ import {
   getPressedIds,
   subscribeToPresses,
 } from './notificationPresses';
+import { clearSuppression, listSuppressedIds } from './suppressedNotifications';
 
 type AndroidAlert = Pick<
   AndroidChannel,
@@ -125,9 +126,16 @@ export const notificationScheduler: NotificationScheduler = {
       buildNotification(notification),
       await buildTrigger(notification.timestamp),
     );
+    await clearSuppression(notification.id);
   },
-  cancel: id => notifee.cancelNotification(id),
-  getPendingIds: () => notifee.getTriggerNotificationIds(),
+  async cancel(id) {
+    await notifee.cancelNotification(id);
+    await clearSuppression(id);
+  },
+  async getPendingIds() {
+    const triggerIds = await notifee.getTriggerNotificationIds();
+    return triggerIds.concat(await listSuppressedIds());
+  },
   async getShownIds() {
     const displayed = await notifee.getDisplayedNotifications();
     // A press removes the notification from the tray.

@@ -6,6 +6,10 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('react-native-localize', () => ({}));
+jest.mock(
+  'react-native-blob-util',
+  () => require('./support/blobUtilMock').blobUtil,
+);
 
 const { AlarmType, EventType } = loadNotifeeAdapter('android').notifee;
 

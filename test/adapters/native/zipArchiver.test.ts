@@ -68,17 +68,15 @@ test('stops listening for progress after a failure', async () => {
 });
 
 test('reports that an entry is encrypted', async () => {
-  jest
-    .mocked(listContents)
-    .mockResolvedValueOnce([
-      {
-        path: 'manifest.json',
-        size: 9,
-        compressedSize: 9,
-        isDirectory: false,
-        isEncrypted: true,
-      },
-    ]);
+  jest.mocked(listContents).mockResolvedValueOnce([
+    {
+      path: 'manifest.json',
+      size: 9,
+      compressedSize: 9,
+      isDirectory: false,
+      isEncrypted: true,
+    },
+  ]);
   expect(await zipArchiver.listEntries('/board.zip')).toMatchObject([
     { isEncrypted: true },
   ]);

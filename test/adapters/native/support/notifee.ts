@@ -20,6 +20,8 @@ export function loadNotifeeAdapter(os: 'android' | 'ios') {
     createTriggerNotification: jest.fn().mockResolvedValue(undefined),
     isChannelBlocked: jest.fn().mockResolvedValue(false),
     getDisplayedNotifications: jest.fn().mockResolvedValue([]),
+    cancelAllNotificationsWithIds: jest.fn().mockResolvedValue(undefined),
+    getTriggerNotificationIds: jest.fn().mockResolvedValue([]),
     getInitialNotification: jest.fn().mockResolvedValue(null),
     getNotificationSettings: jest
       .fn()
@@ -30,7 +32,7 @@ export function loadNotifeeAdapter(os: 'android' | 'ios') {
   const {
     notificationScheduler,
   } = require('../../../../src/adapters/native/notificationScheduler');
-  require('../../../../src/adapters/native/notificationPresses').registerNotificationHandlers();
+  require('../../../../src/adapters/native/notificationEvents').registerNotificationHandlers();
 
   const eventName = 'app.notifee.notification-event';
   return {
