@@ -77,9 +77,10 @@ function ImportAttempt({
     );
   }
   return (
-    <Screen
+    <ImportPreview
+      archive={opening.archive}
       header={header}
-      footer={
+      actions={
         <Button
           label={t(isBusy ? 'import.importing' : 'import.import')}
           icon={Download}
@@ -87,9 +88,7 @@ function ImportAttempt({
           onPress={() => importArchive(opening.archive)}
         />
       }
-    >
-      <ImportPreview archive={opening.archive} />
-    </Screen>
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
-import { pressControls } from '../../support/controls';
+import { findControl, pressControls } from '../../support/controls';
 import {
   controlPhone,
   loadSampleBoards,
@@ -80,6 +80,16 @@ export const scenes: Scene[] = [
       await pressControls(page, 'Save to Files');
     },
   },
+  {
+    name: 'backup-load-error',
+    async prepare(page) {
+      await controlPhone(page, phone =>
+        phone.database.query('DROP TABLE library_items'),
+      );
+      await openBackup(page);
+      await findControl(page, 'Retry').waitFor();
+    },
+  },
   { name: 'backup-empty', prepare: openBackup },
   {
     name: 'backup-progress',
@@ -123,6 +133,7 @@ export const scenes: Scene[] = [
       const download = page.waitForEvent('download');
       await pressControls(page, 'Save to Files');
       await download;
+      await page.getByText('File saved').waitFor();
       await controlPhone(page, ({ fileExchange }) =>
         fileExchange.savedFiles.forEach(file => fileExchange.openFile(file)),
       );

@@ -1,3 +1,5 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +11,21 @@ import type { ExportScope } from '../../services/archive/planExport';
 import { spacing, useTheme } from '../../theme';
 import { AppBar } from '../AppBar';
 import { AppText } from '../AppText';
+import { ArchiveBoardRow } from '../ArchiveBoardRow';
 import { ArchiveContents } from '../ArchiveContents';
 import { BoardThumbnail } from '../BoardThumbnail';
-import { Columns } from '../Columns';
+import { Button } from '../Button';
 import { FileCard } from '../FileCard';
 import { Illustration } from '../Illustration';
 import { LoadError } from '../LoadError';
 import { Screen } from '../Screen';
+import { Section } from '../Section';
 import { SendButtons } from '../SendButtons';
 import { Skeleton } from '../Skeleton';
 import { StatusMessage } from '../StatusMessage';
+import { SummaryScreen } from '../SummaryScreen';
 import { MissingMediaNotice } from './MissingMediaNotice';
+import { SharedCards } from './SharedCards';
 
 interface ExportPageProps {
   scope: ExportScope;
@@ -36,6 +42,7 @@ export function ExportPage({
 }: ExportPageProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const { archives } = useServices();
   const { data: preview, isError, refetch } = useExportPreview(scope);
   const sender = useFileSender((request, onProgress) =>
@@ -66,7 +73,15 @@ export function ExportPage({
           artwork={packageArtwork}
           title={t('backup.emptyTitle')}
           message={t('backup.emptyMessage')}
-        />
+        >
+          <Button
+            label={t('home.newBoard')}
+            icon={Plus}
+            onPress={() =>
+              navigation.dispatch(StackActions.replace('NewBoard'))
+            }
+          />
+        </StatusMessage>
       </Screen>
     );
   }
@@ -78,7 +93,7 @@ export function ExportPage({
           <BoardThumbnail
             type={board.type}
             imageId={board.thumbnailId}
-            pictureSize={80}
+            pictureSize={68}
             style={styles.thumbnail}
           />
         }
@@ -92,40 +107,51 @@ export function ExportPage({
         message={t('backup.intro')}
       />
     );
+  const listHeader =
+    board &&
+    (scope.kind === 'board' ? (
+      board.itemCount > 0 && <SharedCards boardId={scope.boardId} />
+    ) : (
+      <Section title={t('import.boards')} />
+    ));
   return (
-    <Screen
-      isScrollable
+    <SummaryScreen
       header={header}
-      footer={<SendButtons sender={sender} />}
-    >
-      {missingMedia.length > 0 && (
-        <MissingMediaNotice missingMedia={missingMedia} />
+      summary={
+        <>
+          {missingMedia.length > 0 && (
+            <MissingMediaNotice missingMedia={missingMedia} />
+          )}
+          {introduction}
+          {scopePicker}
+          <ArchiveContents summary={summary} />
+          <View style={styles.privacy}>
+            <ShieldCheck color={colors.textSecondary} size={20} />
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              style={styles.privacyText}
+            >
+              {t(`${section}.privacy`)}
+            </AppText>
+          </View>
+        </>
+      }
+      actions={<SendButtons sender={sender} />}
+      listHeader={listHeader}
+      items={scope.kind === 'board' ? [] : summary.boards}
+      renderItem={listedBoard => (
+        <ArchiveBoardRow
+          board={listedBoard}
+          isProfileVisible={summary.profileNames.length > 1}
+        />
       )}
-      <Columns
-        first={introduction}
-        second={
-          <>
-            {scopePicker}
-            <ArchiveContents summary={summary} />
-            <View style={styles.privacy}>
-              <ShieldCheck color={colors.textSecondary} size={20} />
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                style={styles.privacyText}
-              >
-                {t(`${section}.privacy`)}
-              </AppText>
-            </View>
-          </>
-        }
-      />
-    </Screen>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { height: 112, width: 112 },
+  thumbnail: { height: 96, width: 96 },
   privacy: { flexDirection: 'row', gap: spacing.sm },
   privacyText: { flex: 1 },
 });

@@ -11,19 +11,28 @@ interface FileCardProps {
   message: string;
 }
 
+/** Larger text needs the whole width of the card. */
+const MAX_ROW_FONT_SCALE = 1.3;
+
 /** Introduces the file that is about to be sent or imported. */
 export function FileCard({
   artwork,
   title,
   message,
 }: FileCardProps): ReactNode {
-  const { isShort } = useLayout();
+  const { isShort, fontScale } = useLayout();
+  const hasArtwork = !isShort || fontScale <= MAX_ROW_FONT_SCALE;
   const align = isShort ? undefined : 'center';
   return (
     <Card style={[styles.card, isShort && styles.shortCard]}>
-      {artwork}
+      {hasArtwork && artwork}
       <View style={[styles.texts, isShort && styles.shortTexts]}>
-        <AppText role="heading" variant="heading" align={align}>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.7}
+          align={align}
+        >
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" align={align}>

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   getDefaultPaperSize,
   PAPER_SIZES,
@@ -8,31 +7,27 @@ import {
   type PrintLayout,
 } from '../../domain/print';
 import type { BoardWithItems } from '../../domain/types';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useFileSender } from '../../hooks/useFileSender';
-import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { createPrintDocument } from '../../services/print/printDocument';
-import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { Columns } from '../Columns';
 import { PrintPreview } from '../PrintPreview';
-import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
 import { SendButtons } from '../SendButtons';
+import { SummaryScreen } from '../SummaryScreen';
 
 interface PrintFormProps {
   content: BoardWithItems;
   header: ReactNode;
 }
 
-const MAX_PREVIEW_WIDTH = 420;
-
 /** The print options of a board, with a preview of every page. */
 export function PrintForm({ content, header }: PrintFormProps): ReactNode {
   const { t } = useTranslation();
   const { adapters, printing } = useServices();
-  const { contentWidth, isWide } = useLayout();
+  const columnWidth = useColumnWidth();
   const [layout, setLayout] = useState<PrintLayout>('strip');
   const [paperSize, setPaperSize] = useState(() =>
     getDefaultPaperSize(adapters.device.getCountryCode()),
@@ -41,7 +36,6 @@ export function PrintForm({ content, header }: PrintFormProps): ReactNode {
   const sender = useFileSender(request =>
     printing.sendPdf(printDocument, request),
   );
-  const columnWidth = isWide ? (contentWidth - spacing.lg) / 2 : contentWidth;
 
   const options = (
     <>
@@ -75,33 +69,26 @@ export function PrintForm({ content, header }: PrintFormProps): ReactNode {
       </Section>
     </>
   );
-  const preview = (
-    <Section
-      title={t('print.preview')}
-      detail={t('print.pageCount', { count: printDocument.pages.length })}
-    >
-      <View style={styles.pages}>
-        {printDocument.pages.map((_rows, pageIndex) => (
-          <PrintPreview
-            key={pageIndex}
-            printDocument={printDocument}
-            pageIndex={pageIndex}
-            width={Math.min(columnWidth, MAX_PREVIEW_WIDTH)}
-          />
-        ))}
-      </View>
-    </Section>
-  );
 
   return (
-    <Screen
-      isScrollable
+    <SummaryScreen
       header={header}
-      footer={<SendButtons sender={sender} />}
-    >
-      <Columns first={options} second={preview} />
-    </Screen>
+      summary={options}
+      actions={<SendButtons sender={sender} />}
+      listHeader={
+        <Section
+          title={t('print.preview')}
+          detail={t('print.pageCount', { count: printDocument.pages.length })}
+        />
+      }
+      items={printDocument.pages}
+      renderItem={(_rows, pageIndex) => (
+        <PrintPreview
+          printDocument={printDocument}
+          pageIndex={pageIndex}
+          width={columnWidth}
+        />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({ pages: { gap: spacing.md } });

@@ -7,8 +7,7 @@ import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/formatDuration';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Grid } from '../Grid';
-import { Picture } from '../Picture';
+import { ItemPreviewGrid } from '../ItemPreviewGrid';
 import { Sheet } from '../Sheet';
 
 interface TemplatePreviewProps {
@@ -18,6 +17,8 @@ interface TemplatePreviewProps {
   onClose(): void;
 }
 
+const MAX_DENSE_FONT_SCALE = 1.3;
+
 export function TemplatePreview({
   template: { options, items },
   isBusy,
@@ -25,7 +26,8 @@ export function TemplatePreview({
   onClose,
 }: TemplatePreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useLayout();
+  const { fontScale, isShort } = useLayout();
+  const denseColumnCount = isShort ? 4 : 3;
   return (
     <Sheet
       title={options.name}
@@ -49,22 +51,11 @@ export function TemplatePreview({
             })}
           </AppText>
         )}
-        <Grid columnCount={fontScale > 1.3 ? 2 : 3}>
-          {items
-            .filter(item => item.role !== 'size')
-            .map((item, index) => (
-              <View key={index} style={styles.item}>
-                <Picture imageId={item.imageId} size={72} tile="always" />
-                <AppText
-                  variant="captionStrong"
-                  align="center"
-                  style={styles.label}
-                >
-                  {item.label}
-                </AppText>
-              </View>
-            ))}
-        </Grid>
+        <ItemPreviewGrid
+          items={items}
+          columnCount={fontScale > MAX_DENSE_FONT_SCALE ? 2 : denseColumnCount}
+          pictureSize={isShort ? 52 : 72}
+        />
       </View>
     </Sheet>
   );
@@ -76,6 +67,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  item: { alignItems: 'center', gap: spacing.xs },
-  label: { alignSelf: 'stretch' },
 });

@@ -5,7 +5,12 @@ import { type BoardTemplate, getThumbnailId } from '../../domain/boardTemplate';
 import { useAddReadyMadeBoard } from '../../hooks/queries/editorQueries';
 import { useLayout } from '../../hooks/useLayout';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { createThemedStyles, getCardStyle, spacing } from '../../theme';
+import {
+  CARD_GAP,
+  createThemedStyles,
+  getCardStyle,
+  spacing,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { BoardThumbnail } from '../BoardThumbnail';
 import { Grid } from '../Grid';
@@ -28,19 +33,23 @@ export function ReadyMadeBoards({
     useState<BoardTemplate | null>(null);
   const addMutation = useAddReadyMadeBoard();
   const guardTap = useTapGuard();
-  const minTileWidth =
-    (isWide ? MIN_WIDE_TILE_WIDTH : MIN_TILE_WIDTH) * fontScale;
+  const minTileWidth = Math.max(
+    MIN_TILE_WIDTH * fontScale,
+    isWide ? MIN_WIDE_TILE_WIDTH : 0,
+  );
+  const columnCount = Math.max(1, Math.floor(contentWidth / minTileWidth));
+  const isList = columnCount === 1;
 
   return (
     <View>
-      <Grid columnCount={Math.max(1, Math.floor(contentWidth / minTileWidth))}>
+      <Grid columnCount={columnCount}>
         {templates.map(template => (
           <Touchable
             key={template.key}
             role="button"
             label={template.options.name}
             onPress={() => setPreviewedTemplate(template)}
-            style={styles.tile}
+            style={[styles.tile, isList && styles.listTile]}
           >
             <BoardThumbnail
               type={template.options.type}
@@ -48,8 +57,11 @@ export function ReadyMadeBoards({
               pictureSize={isWide ? 64 : 48}
               style={styles.thumbnail}
             />
-            <View style={styles.name}>
-              <AppText variant="captionStrong" align="center">
+            <View style={isList ? styles.listName : styles.name}>
+              <AppText
+                variant="captionStrong"
+                align={isList ? undefined : 'center'}
+              >
                 {template.options.name}
               </AppText>
             </View>
@@ -74,7 +86,9 @@ export function ReadyMadeBoards({
 
 const useStyles = createThemedStyles(colors => ({
   tile: { ...getCardStyle(colors), flexGrow: 1, padding: spacing.xs },
-  thumbnail: { paddingVertical: 12 },
+  listTile: { flexDirection: 'row', gap: CARD_GAP },
+  thumbnail: { padding: 12 },
+  listName: { flex: 1, justifyContent: 'center' },
   name: {
     flexGrow: 1,
     justifyContent: 'center',

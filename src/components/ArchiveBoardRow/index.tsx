@@ -7,21 +7,20 @@ import { CARD_GAP, radii, spacing } from '../../theme';
 import { getProfileName } from '../../utils/getProfileName';
 import { AppText } from '../AppText';
 import { BoardThumbnail } from '../BoardThumbnail';
-import { BoardTypeIcon } from '../BoardTypeIcon';
 import { Card } from '../Card';
 
-interface ImportedBoardRowProps {
+interface ArchiveBoardRowProps {
   board: BoardPreview;
-  /** The extracted file of a thumbnail that is a photo. */
-  photoPath: string | undefined;
+  /** The extracted file of a thumbnail that is a photo and is not imported yet. */
+  photoPath?: string;
   isProfileVisible: boolean;
 }
 
-export function ImportedBoardRow({
+export function ArchiveBoardRow({
   board,
   photoPath,
   isProfileVisible,
-}: ImportedBoardRowProps): ReactNode {
+}: ArchiveBoardRowProps): ReactNode {
   const { t } = useTranslation();
   const { fileStorage } = useServices().adapters;
   const { name, type, itemCount, profileName, thumbnailId } = board;
@@ -55,7 +54,6 @@ export function ImportedBoardRow({
           {details.join(' · ')}
         </AppText>
       </View>
-      <BoardTypeIcon type={type} />
     </Card>
   );
 }
@@ -64,7 +62,6 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexGrow: 1,
     gap: CARD_GAP,
     padding: spacing.sm,
   },
