@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RecordingProgress } from '../../adapters/audioRecorder';
 import { MAX_RECORDING_MS } from '../../domain/limits';
+import { useLayout } from '../../hooks/useLayout';
 import type { RecordingControls } from '../../services/captureService';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatCountdown } from '../../utils/formatDuration';
@@ -22,6 +23,8 @@ interface RecordingDialogProps {
 const BAR_SCALES = [0.3, 0.5, 0.8, 0.6, 0.9, 1, 0.9, 0.6, 0.8, 0.5, 0.3];
 const METER_HEIGHT = 48;
 const BAR_WIDTH = 6;
+/** In a short window, a larger hint would push the meter out of view. */
+const MAX_SHORT_HINT_FONT_SCALE = 1.3;
 
 /** Modal, so that the item cannot be saved or left with the microphone on. */
 export function RecordingDialog({
@@ -30,6 +33,7 @@ export function RecordingDialog({
 }: RecordingDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort, fontScale } = useLayout();
   const elapsed = formatCountdown(
     Math.floor(Math.min(elapsedMs, MAX_RECORDING_MS) / 1000),
   );
@@ -37,52 +41,62 @@ export function RecordingDialog({
     <Dialog
       icon={Mic}
       title={t('capture.recording')}
-      message={t('capture.recordingHint')}
+      message={
+        isShort && fontScale > MAX_SHORT_HINT_FONT_SCALE
+          ? undefined
+          : t('capture.recordingHint')
+      }
       onClose={controls.stop}
-    >
-      <View
-        accessible
-        role="meter"
-        aria-label={t('capture.level')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(level * 100)}
-        style={styles.meter}
-      >
-        {BAR_SCALES.map((scale, index) => (
-          <View
-            key={index}
-            style={[
-              styles.bar,
-              { height: Math.max(BAR_WIDTH, METER_HEIGHT * scale * level) },
-            ]}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            label={t('common.cancel')}
+            onPress={controls.cancel}
           />
-        ))}
+          <Button
+            variant="contrast"
+            label={t('capture.stop')}
+            icon={Square}
+            onPress={controls.stop}
+          />
+        </ButtonRow>
+      }
+    >
+      <View style={[styles.progress, isShort && styles.shortProgress]}>
+        <View
+          accessible
+          role="meter"
+          aria-label={t('capture.level')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(level * 100)}
+          style={styles.meter}
+        >
+          {BAR_SCALES.map((scale, index) => (
+            <View
+              key={index}
+              style={[
+                styles.bar,
+                { height: Math.max(BAR_WIDTH, METER_HEIGHT * scale * level) },
+              ]}
+            />
+          ))}
+        </View>
+        <AppText variant="heading" maxFontSizeMultiplier={1.5} align="center">
+          {t('capture.elapsed', {
+            elapsed,
+            limit: formatCountdown(MAX_RECORDING_MS / 1000),
+          })}
+        </AppText>
       </View>
-      <AppText variant="heading" align="center">
-        {t('capture.elapsed', {
-          elapsed,
-          limit: formatCountdown(MAX_RECORDING_MS / 1000),
-        })}
-      </AppText>
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          label={t('common.cancel')}
-          onPress={controls.cancel}
-        />
-        <Button
-          variant="contrast"
-          label={t('capture.stop')}
-          icon={Square}
-          onPress={controls.stop}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  progress: { alignItems: 'center', gap: spacing.md, justifyContent: 'center' },
+  shortProgress: { flexDirection: 'row' },
   meter: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   type BoardValues,
   getMaxItemCount,
@@ -24,10 +24,14 @@ interface ListFooterProps {
   role: ListRole;
 }
 
+/** Larger text needs the whole width of the empty state. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.5;
+
 /** The buttons that add to a list, or the reason why it takes no more. */
 export function ListFooter({ values, role }: ListFooterProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const openItemEditor = useOpenBoardItemEditor();
 
@@ -45,12 +49,14 @@ export function ListFooter({ values, role }: ListFooterProps): ReactNode {
     <View style={styles.footer}>
       {values.items[role].length === 0 && (
         <View style={styles.empty}>
-          <BoardThumbnail
-            type={values.options.type}
-            imageId={null}
-            pictureSize={44}
-            style={styles.thumbnail}
-          />
+          {fontScale <= MAX_THUMBNAIL_FONT_SCALE && (
+            <BoardThumbnail
+              type={values.options.type}
+              imageId={null}
+              pictureSize={44}
+              style={styles.thumbnail}
+            />
+          )}
           <AppText
             variant="caption"
             color="textSecondary"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
+import { createThemedStyles, radii, touchTargets } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
@@ -30,6 +30,7 @@ export function Chip({
       <AppText
         variant="captionStrong"
         color={isSelected ? 'onContrast' : 'text'}
+        align="center"
       >
         {label}
       </AppText>
@@ -47,7 +48,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     minHeight: touchTargets.adult,
     minWidth: touchTargets.button,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 12,
   },
   selected: { backgroundColor: colors.contrast, borderColor: colors.contrast },
 }));

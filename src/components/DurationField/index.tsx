@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   DURATION_PRESETS_SECONDS,
   getLongerDuration,
@@ -12,7 +12,7 @@ import {
   MAX_DURATION_SECONDS,
   MIN_DURATION_SECONDS,
 } from '../../domain/limits';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
 import { formatDuration } from '../../utils/formatDuration';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
@@ -27,6 +27,8 @@ interface DurationFieldProps {
   onChange(seconds: number | null): void;
 }
 
+const MAX_FIVE_COLUMN_FONT_SCALE = 1.15;
+
 /** Presets and a stepper, whose values are always within the duration limits. */
 export function DurationField({
   label,
@@ -36,6 +38,11 @@ export function DurationField({
 }: DurationFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const presetWidthStyle =
+    fontScale > MAX_FIVE_COLUMN_FONT_SCALE
+      ? styles.threePerRow
+      : styles.fivePerRow;
   const presets = isOptional
     ? [null, ...DURATION_PRESETS_SECONDS]
     : DURATION_PRESETS_SECONDS;
@@ -51,7 +58,7 @@ export function DurationField({
             }
             isSelected={preset === seconds}
             onPress={() => onChange(preset)}
-            style={styles.preset}
+            style={[styles.preset, presetWidthStyle]}
           />
         ))}
       </View>
@@ -87,7 +94,14 @@ export function DurationField({
 
 const useStyles = createThemedStyles(colors => ({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  preset: { flexGrow: 1, minWidth: '17%', paddingHorizontal: spacing.xs },
+  preset: {
+    borderRadius: radii.md,
+    flexGrow: 1,
+    minWidth: touchTargets.adult,
+    paddingHorizontal: 0,
+  },
+  fivePerRow: { flexBasis: '17%' },
+  threePerRow: { flexBasis: '30%' },
   stepper: {
     alignItems: 'center',
     backgroundColor: colors.surface,

@@ -1,13 +1,12 @@
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { ItemContent } from '../../domain/types';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import type { Playback } from '../../services/audioService';
 import { showToast } from '../../store/toastStore';
-import { spacing } from '../../theme';
+import { CARD_GAP, createThemedStyles, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
@@ -24,6 +23,7 @@ export function ItemPreview({
   hasPicture,
 }: ItemPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { audio } = useServices();
   const { isWide, isShort } = useLayout();
   const playback = useRef<Playback>(null);
@@ -58,18 +58,22 @@ export function ItemPreview({
       </AppText>
       <IconButton
         label={t('itemEditor.play')}
+        variant="plain"
+        color="onAccent"
         icon={Play}
         isDisabled={audioId === null}
         onPress={playAudio}
+        style={styles.playButton}
       />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   card: { alignItems: 'center', gap: spacing.md },
-  compactCard: { flexDirection: 'row' },
+  compactCard: { flexDirection: 'row', gap: CARD_GAP, padding: CARD_GAP },
   largeCard: { paddingVertical: spacing.lg },
   compactLabel: { flex: 1, minWidth: 0 },
   largeLabel: { alignSelf: 'stretch' },
-});
+  playButton: { backgroundColor: colors.accent },
+}));

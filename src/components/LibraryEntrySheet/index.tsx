@@ -4,8 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isOwnEntry, type LibraryEntry } from '../../domain/libraryRows';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
@@ -29,45 +30,57 @@ export function LibraryEntrySheet({
 }: LibraryEntrySheetProps): ReactNode {
   const { t } = useTranslation();
   const { audio } = useServices();
+  const { isShort } = useLayout();
   useEffect(() => audio.stopClips, [audio]);
 
   return (
     <Sheet title={getSpokenLabel(entry)} onClose={onClose}>
-      <Picture
-        imageId={entry.imageId}
-        size={160}
-        tile="always"
-        style={styles.picture}
-      />
-      {entry.audioId !== null && (
-        <ListRow
-          icon={Volume2}
-          title={t('library.play')}
-          onPress={() => audio.playClips([entry.audioId])}
+      <View style={isShort && styles.row}>
+        <Picture
+          imageId={entry.imageId}
+          size={isShort ? 104 : 160}
+          tile="always"
+          style={isShort ? styles.leadingPicture : styles.picture}
         />
-      )}
-      {isOwnEntry(entry) ? (
-        <>
-          <ListRow icon={Pencil} title={t('common.edit')} onPress={onEdit} />
-          <ListRow
-            isDestructive
-            icon={Trash}
-            title={t('common.delete')}
-            onPress={onDelete}
-          />
-        </>
-      ) : (
-        <ListRow
-          icon={CopyPlus}
-          title={t('library.customize')}
-          description={t('library.customizeDescription')}
-          onPress={onEdit}
-        />
-      )}
+        <View style={isShort && styles.fill}>
+          {entry.audioId !== null && (
+            <ListRow
+              icon={Volume2}
+              title={t('library.play')}
+              onPress={() => audio.playClips([entry.audioId])}
+            />
+          )}
+          {isOwnEntry(entry) ? (
+            <>
+              <ListRow
+                icon={Pencil}
+                title={t('common.edit')}
+                onPress={onEdit}
+              />
+              <ListRow
+                isDestructive
+                icon={Trash}
+                title={t('common.delete')}
+                onPress={onDelete}
+              />
+            </>
+          ) : (
+            <ListRow
+              icon={CopyPlus}
+              title={t('library.customize')}
+              description={t('library.customizeDescription')}
+              onPress={onEdit}
+            />
+          )}
+        </View>
+      </View>{' '}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  leadingPicture: { marginLeft: spacing.md, marginTop: spacing.sm },
   picture: { alignSelf: 'center', marginBottom: spacing.sm },
 });

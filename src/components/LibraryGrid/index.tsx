@@ -12,8 +12,12 @@ import { useLibraryItems } from '../../hooks/queries/libraryQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
 import { CARD_GAP, spacing } from '../../theme';
+import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
 import { LoadError } from '../LoadError';
+import { Picture } from '../Picture';
 import { PictureCard } from '../PictureCard';
 import { SearchField } from '../SearchField';
 import { Skeleton } from '../Skeleton';
@@ -32,6 +36,7 @@ interface LibraryGridProps {
 
 const MIN_CARD_WIDTHS = { narrow: 100, wide: 132 };
 const PICTURE_WIDTH_RATIO = 0.54;
+const MAX_PICTURE_SIZE = 88;
 const CARD_TEXT_HEIGHT = 56;
 /** The app bar and the search field. */
 const HEADER_HEIGHT = 128;
@@ -54,14 +59,17 @@ export function LibraryGrid({
 
   const minCardWidth =
     MIN_CARD_WIDTHS[isWide && !isShort ? 'wide' : 'narrow'] *
-    Math.max(1, fontScale * 0.75);
+    Math.max(1, fontScale * 0.85);
   const columnCount = Math.max(
     1,
     Math.floor((contentWidth + CARD_GAP) / (minCardWidth + CARD_GAP)),
   );
   const cardWidth =
     Math.floor((contentWidth + CARD_GAP) / columnCount) - CARD_GAP;
-  const pictureSize = Math.round(cardWidth * PICTURE_WIDTH_RATIO);
+  const pictureSize = Math.min(
+    Math.round(cardWidth * PICTURE_WIDTH_RATIO),
+    MAX_PICTURE_SIZE,
+  );
   const cardSize = {
     width: cardWidth,
     minHeight: pictureSize + CARD_TEXT_HEIGHT,
@@ -83,10 +91,25 @@ export function LibraryGrid({
   function renderRow(row: LibraryRow): ReactNode {
     if (row.kind === 'heading') {
       return (
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
           {getFilterName(row.section)}
         </AppText>
       );
+    }
+    if (columnCount === 1) {
+      return row.entries.map(entry => (
+        <View key={entry.id} style={styles.fill}>
+          <ListCard>
+            <ListRow
+              kind={selectedIds ? 'checkbox' : 'action'}
+              title={getSpokenLabel(entry)}
+              leading={<Picture imageId={entry.imageId} size={64} />}
+              isChecked={selectedIds?.includes(entry.id)}
+              onPress={() => onPress(entry)}
+            />
+          </ListCard>
+        </View>
+      ));
     }
     return row.entries.map(entry => (
       <PictureCard
@@ -97,7 +120,7 @@ export function LibraryGrid({
         pictureSize={pictureSize}
         isSelected={selectedIds?.includes(entry.id)}
         onPress={() => onPress(entry)}
-        style={cardSize}
+        style={[styles.card, cardSize]}
       />
     ));
   }
@@ -149,7 +172,7 @@ export function LibraryGrid({
           />
         </View>
         {typedText === '' && (
-          <View style={isShort && styles.fill}>
+          <View style={isShort && styles.shortFilter}>
             <CategoryFilter
               filter={filter}
               hasOwnFilter={!isStockOnly}
@@ -168,7 +191,10 @@ const styles = StyleSheet.create({
   stacked: { gap: spacing.xs, paddingBottom: spacing.xs },
   sideBySide: { flexDirection: 'row' },
   search: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  shortSearch: { paddingRight: 0, width: 280 },
+  shortSearch: { flex: 1 },
+  shortFilter: { flex: 1.3, marginLeft: -spacing.md },
+  // Keeps the pictures of a row level, whatever the line count of their labels.
+  card: { justifyContent: 'flex-start', paddingTop: CARD_GAP },
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   row: { flexDirection: 'row', gap: CARD_GAP, paddingBottom: CARD_GAP },
 });

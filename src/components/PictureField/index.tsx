@@ -6,7 +6,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ImageOrigin } from '../../adapters/imagePicker';
 import type { DraftKey } from '../../domain/drafts';
 import { getStockImageId } from '../../domain/stockIds';
@@ -28,6 +28,8 @@ interface PictureFieldProps {
   onBeforeCapture?(): Promise<void>;
 }
 
+const MAX_ROW_FONT_SCALE = 1.4;
+
 /** The three sources of a picture. The parent shows the result. */
 export function PictureField({
   draftKey,
@@ -37,6 +39,7 @@ export function PictureField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   const { capture } = useServices();
   const [isStockPickerOpen, setIsStockPickerOpen] = useState(false);
   const photoMutation = useMutation({
@@ -60,7 +63,10 @@ export function PictureField({
         label={label}
         disabled={photoMutation.isPending}
         onPress={onPress}
-        style={styles.source}
+        style={[
+          styles.source,
+          isStacked ? styles.stackedSource : styles.rowSource,
+        ]}
       >
         <Icon color={colors.text} size={24} />
         <AppText variant="captionStrong" align="center">
@@ -72,7 +78,7 @@ export function PictureField({
 
   return (
     <View style={styles.field}>
-      <View style={styles.sources}>
+      <View style={[styles.sources, !isStacked && styles.row]}>
         {renderSource(t('capture.stock'), Shapes, () =>
           setIsStockPickerOpen(true),
         )}
@@ -106,17 +112,17 @@ export function PictureField({
 
 const useStyles = createThemedStyles(colors => ({
   field: { gap: spacing.sm },
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  sources: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   source: {
     alignItems: 'center',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderRadius: radii.md,
     borderWidth: 1,
-    flexGrow: 1,
-    gap: spacing.xs,
-    minWidth: '30%',
-    paddingHorizontal: spacing.sm,
+    justifyContent: 'center',
     paddingVertical: 12,
   },
+  rowSource: { flex: 1, gap: spacing.xs },
+  stackedSource: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -13,6 +19,10 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The average width of a `label` character at the default text size. */
+const CHARACTER_WIDTH = 8.6;
+
+/** Segments of equal width, which stack when the longest label would not fit. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -21,8 +31,17 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const labelWidth = useColumnWidth() / options.length - 2 * spacing.xs;
+  const isRow = options.every(
+    option => option.label.length * CHARACTER_WIDTH * fontScale <= labelWidth,
+  );
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isRow && styles.row, style]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -32,7 +51,7 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isRow && styles.rowTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -56,12 +75,11 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     borderRadius: radii.md,
     borderWidth: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
   },
+  row: { flexDirection: 'row' },
+  rowTarget: { flex: 1 },
   target: {
     borderRadius: radii.md,
-    flexGrow: 1,
     justifyContent: 'center',
     padding: spacing.xs,
   },
@@ -69,7 +87,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.sm,
     minHeight: touchTargets.adult - 2 * spacing.xs,
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingVertical: spacing.xs,
   },
   selected: { backgroundColor: colors.contrast },
 }));

@@ -32,6 +32,7 @@ export function Sheet({
           role="heading"
           variant="heading"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
           {title}
@@ -64,5 +65,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { padding: spacing.xs, paddingBottom: spacing.sm },
-  footer: { padding: spacing.md, paddingTop: spacing.xs },
+  footer: { padding: spacing.md, paddingTop: spacing.sm },
 });

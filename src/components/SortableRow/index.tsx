@@ -5,7 +5,8 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import {
   CARD_GAP,
   createThemedStyles,
@@ -22,6 +23,9 @@ import type { ListRowProps } from '../ListRow';
 import { Touchable } from '../Touchable';
 
 export const DRAG_HANDLE_WIDTH = touchTargets.adult;
+
+/** Per unit of font scale. A narrower row shows its picture above its text. */
+const MIN_INLINE_ROW_WIDTH = 185;
 
 export interface RowContent {
   title: string;
@@ -63,6 +67,8 @@ export function SortableRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useColumnWidth() < MIN_INLINE_ROW_WIDTH * fontScale;
   const ownMenuState = useState(false);
   const [isMenuOpen, setIsMenuOpen] = menuState ?? ownMenuState;
 
@@ -107,10 +113,14 @@ export function SortableRow({
             ?.onPress()
         }
         onPress={() => (onPress ? onPress() : setIsMenuOpen(true))}
-        style={[styles.content, !onDragStart && styles.contentWithoutHandle]}
+        style={[
+          styles.content,
+          isStacked ? styles.stacked : styles.inline,
+          !onDragStart && styles.contentWithoutHandle,
+        ]}
       >
         {leading}
-        <View style={styles.texts}>
+        <View style={[styles.texts, !isStacked && styles.fill]}>
           <AppText variant="label">{title}</AppText>
           <View style={styles.details}>
             {details.map(({ text, icon: Icon }) => (
@@ -156,16 +166,12 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     width: DRAG_HANDLE_WIDTH,
   },
-  content: {
-    alignItems: 'center',
-    borderRadius: radii.lg,
-    flex: 1,
-    flexDirection: 'row',
-    gap: CARD_GAP,
-    paddingVertical: spacing.sm,
-  },
+  content: { borderRadius: radii.lg, flex: 1, paddingVertical: spacing.sm },
+  inline: { alignItems: 'center', flexDirection: 'row', gap: CARD_GAP },
+  stacked: { gap: spacing.xs, paddingTop: CARD_GAP },
   contentWithoutHandle: { paddingLeft: spacing.sm },
-  texts: { flex: 1, gap: 2 },
+  texts: { gap: 2 },
+  fill: { flex: 1 },
   details: { columnGap: CARD_GAP, flexDirection: 'row', flexWrap: 'wrap' },
   detail: {
     alignItems: 'center',
