@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  MAX_CARD_SCALE,
   maxWidths,
   SHORT_LAYOUT_HEIGHT,
   spacing,
@@ -13,6 +14,8 @@ export interface Layout {
   /** The window's height inside the safe area. */
   height: number;
   fontScale: number;
+  /** How much a picture card grows with `fontScale`. */
+  cardScale: number;
   isWide: boolean;
   isShort: boolean;
 }
@@ -27,6 +30,7 @@ export function useLayout(): Layout {
       2 * spacing.md,
     height: height - insets.top - insets.bottom,
     fontScale,
+    cardScale: Math.min(fontScale, MAX_CARD_SCALE),
     // A small phone on its side has no height to stack the columns in.
     isWide: width >= WIDE_LAYOUT_WIDTH || (isShort && width > height),
     isShort,

@@ -51,7 +51,7 @@ export function FeelingsScaleScreen({
             <AppText
               role="heading"
               variant="heading"
-              maxFontSizeMultiplier={isShort ? 1 : 2}
+              maxFontSizeMultiplier={isShort ? 1 : undefined}
               style={isShort && styles.sideHeading}
             >
               {t(`feelings.sentences.${field}`)}

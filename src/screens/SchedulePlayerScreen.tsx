@@ -123,6 +123,7 @@ export function SchedulePlayerScreen({
         </View>
         <DonePanel
           steps={finishedSteps}
+          remainingStepCount={steps.length - finishedSteps.length}
           canReset={steps.some(isStepFinished) || rewards.length > 1}
           actions={actions}
         />

@@ -88,7 +88,10 @@ export function WaitingPlayerScreen({
           style={[
             styles.content,
             isSideBySide && styles.row,
-            isSideBySide && layout.isShort && styles.shortRow,
+            isSideBySide &&
+              layout.isShort &&
+              choices.length > 0 &&
+              styles.shortRow,
           ]}
         >
           <View style={[styles.ring, isSideBySide && styles.column]}>
@@ -109,6 +112,7 @@ export function WaitingPlayerScreen({
             ) : (
               <FinishPreview
                 imageId={board.finishImageId ?? DEFAULT_FINISH_IMAGE_ID}
+                pictureSize={pictureSize}
               />
             )}
           </View>

@@ -1,5 +1,6 @@
 import type { Layout } from '../hooks/useLayout';
 import { CARD_GAP, spacing } from '../theme';
+import { clamp } from './clamp';
 import type { FeelingOptions } from './feelingOptions';
 
 export interface CardLayout {
@@ -45,19 +46,19 @@ const HEIGHTS = {
   labelLine: 20,
 };
 
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.floor(Math.max(minimum, Math.min(value, maximum)));
-}
-
-function getColumnCount(width: number, { height, fontScale }: Layout): number {
+function getColumnCount(width: number, { height, cardScale }: Layout): number {
   const maxColumnCount = width > height ? 6 : 3;
-  return clamp(width / (MIN_CARD_WIDTH * fontScale), 1, maxColumnCount);
+  return clamp(width / (MIN_CARD_WIDTH * cardScale), 1, maxColumnCount);
 }
 
-function getPictureSize(availableHeight: number, cardWidth: number): number {
+function getPictureSize(
+  availableHeight: number,
+  cardWidth: number,
+  { cardScale }: Layout,
+): number {
   return clamp(
     availableHeight,
-    MIN_PICTURE_SIZE,
+    MIN_PICTURE_SIZE * cardScale,
     Math.min(cardWidth * PICTURE_WIDTH_RATIO, MAX_PICTURE_SIZE),
   );
 }
@@ -98,7 +99,7 @@ export function getStepCardLayout(
   // Many cards scroll rather than shrink to the minimum.
   const pictureHeight = Math.max(
     rowHeight - HEIGHTS.cardWithoutPicture,
-    spacing.xxl,
+    spacing.xxl * layout.cardScale,
   );
   return {
     columnCount,
@@ -106,6 +107,7 @@ export function getStepCardLayout(
     pictureSize: getPictureSize(
       pictureHeight,
       (width - gap * columnCount) / columnCount - spacing.sm,
+      layout,
     ),
   };
 }
@@ -142,6 +144,7 @@ export function getScaleLayout(
   const pictureSize = getPictureSize(
     pictureHeight,
     width / columnCount - spacing.lg,
+    layout,
   );
   const cardLayout = { columnCount, gap, pictureSize };
   const meterHeight = height - fixedHeight - cardRowCount * pictureSize;

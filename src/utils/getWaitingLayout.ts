@@ -1,6 +1,6 @@
-import { clamp } from 'react-native-reanimated';
 import type { Layout } from '../hooks/useLayout';
 import { CARD_GAP, spacing } from '../theme';
+import { clamp } from './clamp';
 
 interface WaitingLayout {
   isSideBySide: boolean;
@@ -18,16 +18,20 @@ const CARD_CHROME_HEIGHT = 42;
 const PICTURE_WIDTH_RATIO = 0.64;
 const PICTURE_SIZES = { min: 36, max: 128 };
 const RING_SIZES = { min: 160, max: 520 };
-const LARGE_FONT_SCALE = 1.3;
+const MIN_CARD_WIDTH = 84;
 
-function getColumnCount(choiceCount: number, fontScale: number): number {
-  const hasLargeText = fontScale > LARGE_FONT_SCALE;
-  return hasLargeText || choiceCount <= 2 || choiceCount === 4 ? 2 : 3;
+function getColumnCount(
+  choiceCount: number,
+  width: number,
+  cardScale: number,
+): number {
+  const isNarrow = width < 3 * MIN_CARD_WIDTH * cardScale;
+  return isNarrow || choiceCount <= 2 || choiceCount === 4 ? 2 : 3;
 }
 
 /** Sizes the ring and the choices so that both fit the window without scrolling. */
 export function getWaitingLayout(
-  { contentWidth, height, fontScale, isWide, isShort }: Layout,
+  { contentWidth, height, cardScale, isWide, isShort }: Layout,
   choiceCount: number,
 ): WaitingLayout {
   const isSideBySide = isWide && contentWidth > height;
@@ -36,7 +40,7 @@ export function getWaitingLayout(
     ? (contentWidth - spacing.lg) / 2
     : contentWidth;
 
-  const columnCount = getColumnCount(choiceCount, fontScale);
+  const columnCount = getColumnCount(choiceCount, columnWidth, cardScale);
   const rowCount = Math.max(Math.ceil(choiceCount / columnCount), 1);
   const chromeHeight =
     HEADING_HEIGHT + rowCount * CARD_CHROME_HEIGHT + (rowCount - 1) * CARD_GAP;
@@ -46,7 +50,7 @@ export function getWaitingLayout(
       (columnWidth / columnCount - CARD_GAP) * PICTURE_WIDTH_RATIO,
       (maxChoicesHeight - chromeHeight) / rowCount,
     ),
-    PICTURE_SIZES.min,
+    PICTURE_SIZES.min * cardScale,
     PICTURE_SIZES.max,
   );
 

@@ -13,17 +13,26 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
+/** Large text grows less than small text, as it does in the system's own screens. */
+const MAX_HEADING_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  hero: 1.25,
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
+};
+
 export function AppText({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier = MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles.text,
         typography[variant],

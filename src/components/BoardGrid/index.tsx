@@ -36,10 +36,10 @@ export function BoardGrid({
   ...actions
 }: BoardGridProps): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth, height, fontScale, isShort } = useLayout();
+  const { contentWidth, height, fontScale, isShort, isWide } = useLayout();
   const paddingBottom = useBottomInset();
 
-  const minColumnCount = fontScale >= LARGE_FONT_SCALE ? 1 : 2;
+  const minColumnCount = fontScale >= LARGE_FONT_SCALE && !isWide ? 1 : 2;
   const columnCount = Math.max(
     minColumnCount,
     Math.floor(contentWidth / (MIN_CARD_WIDTH * fontScale)),

@@ -16,6 +16,9 @@ interface DoneCardProps {
   actions: ScheduleActions;
 }
 
+export const SMALL_CARD = { height: 86, width: 88 };
+export const LARGE_CARD = { height: 138, width: 128 };
+
 export const DoneCard = memo(function DoneCardContent({
   step,
   isLarge,
@@ -40,7 +43,7 @@ export const DoneCard = memo(function DoneCardContent({
         <AppText
           variant={isLarge ? 'label' : 'captionStrong'}
           align="center"
-          numberOfLines={isLarge ? 3 : 1}
+          numberOfLines={isLarge ? undefined : 1}
           maxFontSizeMultiplier={1.3}
           style={[styles.label, step.isSkipped && styles.struck]}
         >
@@ -56,13 +59,19 @@ const useStyles = createThemedStyles(colors => ({
   card: {
     alignItems: 'center',
     backgroundColor: colors.surface,
+    borderColor: colors.surfaceBorder,
     borderRadius: radii.md,
+    borderWidth: 1,
     gap: spacing.xs,
     justifyContent: 'center',
-    padding: spacing.sm,
+    padding: spacing.sm - 1,
   },
-  small: { maxWidth: 240, minHeight: 86, minWidth: 88 },
-  large: { minHeight: 138, width: 128 },
+  small: {
+    maxWidth: 300,
+    minHeight: SMALL_CARD.height,
+    minWidth: SMALL_CARD.width,
+  },
+  large: { minHeight: LARGE_CARD.height, width: LARGE_CARD.width },
   label: { alignSelf: 'stretch' },
   struck: { textDecorationLine: 'line-through' },
 }));

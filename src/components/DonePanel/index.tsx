@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,34 +17,57 @@ import {
   radii,
   spacing,
   touchTargets,
-  useTheme,
 } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DoneCard } from './DoneCard';
+import { EmptySlots } from './EmptySlots';
 
 interface DonePanelProps {
   steps: readonly BoardItem[];
+  remainingStepCount: number;
   canReset: boolean;
   actions: ScheduleActions;
 }
 
 const ARRIVAL_DURATION_MS = 250;
+/** The cards that fit without scrolling. */
+const SMALL_PANEL_CARD_COUNT = 3;
+const LARGE_PANEL_CARD_COUNT = 6;
+
+/**
+ * A child counts the slots, so there is one for every remaining step or only
+ * the next. The panel scrolls to its end, so slots never make it overflow.
+ */
+function getSlotCount(
+  cardCount: number,
+  remainingStepCount: number,
+  isLarge: boolean,
+): number {
+  const freeSlotCount =
+    (isLarge ? LARGE_PANEL_CARD_COUNT : SMALL_PANEL_CARD_COUNT) - cardCount;
+  if (remainingStepCount <= freeSlotCount) {
+    return remainingStepCount;
+  }
+  return freeSlotCount > 0 ? 1 : 0;
+}
 
 /** "All Done": a strip along the bottom, or a column in a wide window. */
 export function DonePanel({
   steps,
+  remainingStepCount,
   canReset,
   actions,
 }: DonePanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const { isWide, isShort } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   const scrollView = useRef<ScrollView>(null);
 
+  const isLarge = isWide && !isShort;
+  const slotCount = getSlotCount(steps.length, remainingStepCount, isLarge);
   const placement = isWide
     ? [styles.column, { marginBottom: bottom + spacing.md }]
     : [styles.strip, { paddingBottom: bottom }];
@@ -79,11 +101,6 @@ export function DonePanel({
         }
         contentContainerStyle={[styles.cards, isWide && styles.wrapped]}
       >
-        {steps.length === 0 && (
-          <View style={styles.emptySlot}>
-            <Check color={colors.success} size={32} />
-          </View>
-        )}
         <LayoutAnimationConfig skipEntering>
           {steps.map(step => (
             <Animated.View
@@ -94,14 +111,11 @@ export function DonePanel({
                   : FadeInUp.duration(ARRIVAL_DURATION_MS)
               }
             >
-              <DoneCard
-                step={step}
-                isLarge={isWide && !isShort}
-                actions={actions}
-              />
+              <DoneCard step={step} isLarge={isLarge} actions={actions} />
             </Animated.View>
           ))}
         </LayoutAnimationConfig>
+        <EmptySlots slotCount={slotCount} isLarge={isLarge} />
       </ScrollView>
     </View>
   );
@@ -130,15 +144,4 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: 6,
   },
   wrapped: { flexWrap: 'wrap' },
-  emptySlot: {
-    alignItems: 'center',
-    borderColor: colors.success,
-    borderRadius: radii.md,
-    borderStyle: 'dashed',
-    borderWidth: 2,
-    height: 86,
-    justifyContent: 'center',
-    opacity: 0.5,
-    width: 88,
-  },
 }));

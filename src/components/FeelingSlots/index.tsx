@@ -29,7 +29,7 @@ interface FeelingSlotsProps {
 }
 
 const PICTURE_SIZE = 44;
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.15;
 
 /** A small copy of the meter, filled up to the chosen size. */
 function SizeIcon({ size, sizeLevels }: SizeOption): ReactNode {

@@ -7,7 +7,13 @@ import { Card } from '../Card';
 import { Picture } from '../Picture';
 
 /** Takes the place of the choices on a board with none: what comes after the wait. */
-export function FinishPreview({ imageId }: { imageId: string }): ReactNode {
+export function FinishPreview({
+  imageId,
+  pictureSize,
+}: {
+  imageId: string;
+  pictureSize: number;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.preview}>
@@ -16,7 +22,7 @@ export function FinishPreview({ imageId }: { imageId: string }): ReactNode {
       </AppText>
       <Card style={styles.card}>
         <AppText variant="heading">{t('waiting.then')}</AppText>
-        <Picture imageId={imageId} size={80} />
+        <Picture imageId={imageId} size={pictureSize} />
       </Card>
     </View>
   );

@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import {
   createThemedStyles,
   getCardStyle,
+  MAX_CARD_SCALE,
   spacing,
   touchTargets,
 } from '../../theme';
@@ -23,7 +24,17 @@ interface PictureCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const LARGE_LABEL_PICTURE_SIZE = 56;
+const MEDIUM_PICTURE_SIZE = 56;
+const LARGE_PICTURE_SIZE = 120;
+
+function getLabelVariant(
+  pictureSize: number,
+): 'captionStrong' | 'label' | 'heading' {
+  if (pictureSize >= LARGE_PICTURE_SIZE) {
+    return 'heading';
+  }
+  return pictureSize >= MEDIUM_PICTURE_SIZE ? 'label' : 'captionStrong';
+}
 
 /** A picture above its label, which a child or an adult picks. */
 export const PictureCard = memo(function PictureCardContent({
@@ -47,9 +58,8 @@ export const PictureCard = memo(function PictureCardContent({
       <Picture imageId={imageId} size={pictureSize} />
       {label !== '' && (
         <AppText
-          variant={
-            pictureSize >= LARGE_LABEL_PICTURE_SIZE ? 'label' : 'captionStrong'
-          }
+          variant={getLabelVariant(pictureSize)}
+          maxFontSizeMultiplier={MAX_CARD_SCALE}
           align="center"
           style={styles.label}
         >

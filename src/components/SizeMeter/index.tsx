@@ -100,7 +100,7 @@ function SizeBar({
         </View>
       </View>
       <AppText
-        variant={barWidth >= WIDE_BAR_WIDTH ? 'captionStrong' : 'tiny'}
+        variant={barWidth >= WIDE_BAR_WIDTH ? 'label' : 'tiny'}
         align="center"
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
       >

@@ -32,8 +32,8 @@ interface ToDoPanelProps {
 
 /** The large picture's largest share of the window's height and width, by steps shown. */
 const PICTURE_RATIOS = {
-  narrow: { all: [0.21, 0.7], 2: [0.125, 0.7], 1: [0.34, 0.7] },
-  wide: { all: [0.29, 0.4], 2: [0.3, 0.34], 1: [0.48, 0.46] },
+  narrow: { all: [0.21, 0.7], 2: [0.145, 0.7], 1: [0.34, 0.7] },
+  wide: { all: [0.29, 0.36], 2: [0.3, 0.34], 1: [0.48, 0.46] },
   short: { all: [0.36, 0.2], 2: [0.27, 0.2], 1: [0.48, 0.24] },
 } as const;
 

@@ -66,7 +66,9 @@ export function Toast(): ReactNode {
         role="alert"
         style={[styles.toast, { backgroundColor: colors[background] }]}
       >
-        <Icon color={colors[content]} size={20} />
+        <View>
+          <Icon color={colors[content]} size={20} />
+        </View>
         <AppText variant="captionStrong" color={content} style={styles.text}>
           {toast.text}
         </AppText>
