@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Digit } from '../../domain/lockPolicy';
-import { useLayout } from '../../hooks/useLayout';
 import {
   createThemedStyles,
   getCardStyle,
@@ -15,6 +14,8 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 interface DigitKeysProps {
+  keySize: number;
+  rowGap: number;
   isDisabled: boolean;
   onDigit(digit: Digit): void;
   onDelete(): void;
@@ -26,10 +27,9 @@ const ROWS: Digit[][] = [
   ['7', '8', '9'],
 ];
 
-/** A window lower than this gets the smaller keys, so that the page needs no scrolling. */
-const REGULAR_KEYS_MIN_HEIGHT = 720;
-
 export function DigitKeys({
+  keySize,
+  rowGap,
   isDisabled,
   onDigit,
   onDelete,
@@ -37,8 +37,7 @@ export function DigitKeys({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isCompact = useLayout().height < REGULAR_KEYS_MIN_HEIGHT;
-  const cell = [styles.cell, isCompact && styles.compactCell];
+  const cell = [styles.cell, { width: keySize, height: keySize }];
 
   function renderKey(digit: Digit): ReactNode {
     return (
@@ -58,7 +57,7 @@ export function DigitKeys({
   }
 
   return (
-    <View style={isCompact ? styles.compactKeys : styles.keys}>
+    <View style={{ gap: rowGap }}>
       {ROWS.map(digits => (
         <View key={digits.join()} style={styles.row}>
           {digits.map(renderKey)}
@@ -82,16 +81,11 @@ export function DigitKeys({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  keys: { gap: 12 },
-  compactKeys: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.lg, justifyContent: 'center' },
   key: getCardStyle(colors),
   cell: {
     alignItems: 'center',
     borderRadius: radii.round,
-    height: 72,
     justifyContent: 'center',
-    width: 72,
   },
-  compactCell: { height: 64, width: 64 },
 }));

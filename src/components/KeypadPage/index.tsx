@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { PASSCODE_LENGTH } from '../../domain/lockPolicy';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { CARD_GAP, spacing, typography } from '../../theme';
 import { AppBar } from '../AppBar';
 import { AppText } from '../AppText';
 import { Illustration } from '../Illustration';
@@ -10,6 +10,7 @@ import { Screen } from '../Screen';
 import { CodeError } from './CodeError';
 import { CodeField } from './CodeField';
 import { DigitKeys } from './DigitKeys';
+import { getKeypadMetrics } from './keypadMetrics';
 
 interface KeypadPageProps {
   title: string;
@@ -27,6 +28,9 @@ interface KeypadPageProps {
   onBack(): void;
 }
 
+const TEXT_WIDTH = 340;
+const ERROR_LINE_HEIGHT = typography.captionStrong.lineHeight;
+
 /** A whole page that takes a 4-digit code from its keys or a hardware keyboard. */
 export function KeypadPage({
   title,
@@ -40,7 +44,13 @@ export function KeypadPage({
   onSubmit,
   onBack,
 }: KeypadPageProps): ReactNode {
-  const { isShort } = useLayout();
+  const layout = useLayout();
+  const { isShort, isWide, fontScale } = layout;
+  const { keySize, rowGap, padlockSize } = getKeypadMetrics(layout);
+  const textWidth = { maxWidth: TEXT_WIDTH * fontScale };
+  // The space is reserved, so that the keys stay still when an error appears.
+  const errorLineCount = fontScale > 1.3 && !isWide ? 2 : 1;
+  const errorHeight = errorLineCount * ERROR_LINE_HEIGHT * fontScale;
   const [enteredCode, setEnteredCode] = useState('');
   const inputRef = useRef<TextInput>(null);
   const code =
@@ -61,16 +71,23 @@ export function KeypadPage({
   return (
     <Screen isScrollable header={<AppBar title="" onBack={onBack} />}>
       <View style={[styles.page, isShort && styles.shortPage]}>
-        <View style={styles.prompt}>
-          {!isShort && <Illustration imageKey="ui_lock" size={64} />}
-          <AppText role="heading" variant="display" align="center">
+        <View style={[styles.prompt, textWidth]}>
+          {padlockSize !== null && (
+            <Illustration imageKey="ui_lock" size={padlockSize} />
+          )}
+          <AppText
+            role="heading"
+            variant="display"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
           <AppText color="textSecondary" align="center">
             {instruction}
           </AppText>
           {words ? (
-            <AppText variant="title" align="center">
+            <AppText variant="title" align="center" maxFontSizeMultiplier={1.5}>
               {words}
             </AppText>
           ) : null}
@@ -80,17 +97,19 @@ export function KeypadPage({
             isInOverlay={isInOverlay}
             onChange={changeCode}
           />
-          <View style={styles.error}>
+          <View style={{ minHeight: errorHeight }}>
             {error && code === '' ? <CodeError message={error} /> : null}
           </View>
           {isShort && footer}
         </View>
         <DigitKeys
+          keySize={keySize}
+          rowGap={rowGap}
           isDisabled={isDisabled}
           onDigit={digit => changeCode(code + digit)}
           onDelete={() => changeCode(code.slice(0, -1))}
         />
-        {!isShort && <View style={styles.footer}>{footer}</View>}
+        {!isShort && <View style={[styles.footer, textWidth]}>{footer}</View>}
       </View>
     </Screen>
   );
@@ -100,7 +119,7 @@ const styles = StyleSheet.create({
   page: {
     alignItems: 'center',
     flexGrow: 1,
-    gap: spacing.sm,
+    gap: CARD_GAP,
     justifyContent: 'center',
   },
   shortPage: { flexDirection: 'row', gap: spacing.xl },
@@ -108,14 +127,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexShrink: 1,
     gap: spacing.sm,
-    maxWidth: 360,
     width: '100%',
   },
-  error: { minHeight: 20 },
   footer: {
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: 360,
     minHeight: 56,
     width: '100%',
   },

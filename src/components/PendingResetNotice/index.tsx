@@ -17,7 +17,12 @@ export function PendingResetNotice(): ReactNode {
   return (
     <View style={styles.notice}>
       <KeyRound color={colors.textSecondary} size={16} />
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.text}
+      >
         {t('lock.pendingReset')}
       </AppText>
     </View>
