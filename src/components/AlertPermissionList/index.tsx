@@ -3,13 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   type AlertPermissionName,
   useAlertPermissions,
   useEnableAlertPermission,
 } from '../../hooks/queries/timerQueries';
-import { spacing, useTheme } from '../../theme';
+import { spacing, typography, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -24,11 +24,19 @@ interface PermissionRowProps {
 function PermissionRow({ name, isGranted }: PermissionRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const enablePermission = useEnableAlertPermission();
   const Icon = isGranted ? CircleCheck : CircleAlert;
   return (
     <View style={styles.row}>
-      <Icon color={isGranted ? colors.success : colors.danger} size={24} />
+      <View
+        style={[
+          styles.icon,
+          { height: typography.label.lineHeight * fontScale },
+        ]}
+      >
+        <Icon color={isGranted ? colors.success : colors.danger} size={24} />
+      </View>
       <View style={styles.texts}>
         <AppText variant="label">{t(`timerSound.${name}.title`)}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -80,6 +88,7 @@ export function AlertPermissionList(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, padding: spacing.md },
-  texts: { flex: 1, gap: 2, paddingTop: 2 },
+  icon: { justifyContent: 'center' },
+  texts: { flex: 1, gap: 2 },
   button: { alignSelf: 'flex-start', marginTop: spacing.sm, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   radii,
@@ -18,6 +18,9 @@ interface BannerProps {
   action?: { label: string; onPress(): void };
 }
 
+/** At normal text size. With less, the action moves under the message. */
+const MIN_MESSAGE_WIDTH = 160;
+
 /** A message that stays on the screen while its cause lasts. */
 export function Banner({
   icon: Icon,
@@ -27,16 +30,24 @@ export function Banner({
 }: BannerProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       collapsable={false}
       aria-live="polite"
       style={[styles.banner, styles[tone]]}
     >
-      <Icon color={tone === 'error' ? colors.danger : colors.text} size={20} />
-      <AppText variant="caption" style={styles.message}>
-        {message}
-      </AppText>
+      <View
+        style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
+        <Icon
+          color={tone === 'error' ? colors.danger : colors.text}
+          size={20}
+        />
+        <AppText variant="caption" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && (
         <Touchable
           role="button"
@@ -62,17 +73,25 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     borderRadius: radii.md,
     borderWidth: 1,
+    columnGap: spacing.sm,
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingHorizontal: 12,
   },
   notice: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
   error: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
+  content: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.sm,
+  },
   message: { flex: 1, paddingVertical: 10 },
   action: {
     borderRadius: radii.sm,
     justifyContent: 'center',
-    maxWidth: '35%',
     minHeight: touchTargets.adult,
     minWidth: touchTargets.adult,
   },

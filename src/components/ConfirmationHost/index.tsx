@@ -24,6 +24,23 @@ export function ConfirmationHost(): ReactNode {
     isDestructive,
     onConfirm,
   } = confirmation;
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="outlined"
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={dismissConfirmation}
+      />
+      <Button
+        variant={isDestructive ? 'danger' : 'accent'}
+        label={confirmLabel}
+        onPress={() => {
+          dismissConfirmation();
+          onConfirm();
+        }}
+      />
+    </ButtonRow>
+  );
   return (
     <Dialog
       icon={icon}
@@ -31,22 +48,7 @@ export function ConfirmationHost(): ReactNode {
       message={message}
       isDestructive={isDestructive}
       onClose={dismissConfirmation}
-    >
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={dismissConfirmation}
-        />
-        <Button
-          variant={isDestructive ? 'danger' : 'accent'}
-          label={confirmLabel}
-          onPress={() => {
-            dismissConfirmation();
-            onConfirm();
-          }}
-        />
-      </ButtonRow>
-    </Dialog>
+      footer={footer}
+    />
   );
 }

@@ -2,7 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import {
+  CARD_GAP,
+  createThemedStyles,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Popup } from '../Popup';
 
@@ -12,9 +18,14 @@ interface DialogProps {
   message?: string;
   isDestructive?: boolean;
   onClose(): void;
-  /** Fields, then a `ButtonRow`. */
-  children: ReactNode;
+  /** A `ButtonRow` that stays visible below a long message. */
+  footer?: ReactNode;
+  /** Scrolls with the message, which suits fields and their buttons. */
+  children?: ReactNode;
 }
+
+/** Larger text needs the height of the icon. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 export function Dialog({
   icon: Icon,
@@ -22,18 +33,23 @@ export function Dialog({
   message,
   isDestructive = false,
   onClose,
+  footer,
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isShort } = useLayout();
+  const { isShort, fontScale } = useLayout();
+  const hasIcon = !isShort && fontScale <= MAX_ICON_FONT_SCALE;
   return (
     <Popup placement="center" onClose={onClose}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          footer ? styles.contentAboveFooter : null,
+        ]}
       >
-        {!isShort && (
+        {hasIcon && (
           <View
             style={[
               styles.iconCircle,
@@ -47,7 +63,12 @@ export function Dialog({
           </View>
         )}
         <View style={styles.texts}>
-          <AppText role="heading" variant="heading" align="center">
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={1.7}
+          >
             {title}
           </AppText>
           {message ? (
@@ -58,12 +79,15 @@ export function Dialog({
         </View>
         {children}
       </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Popup>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   content: { gap: spacing.md, padding: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { padding: spacing.lg, paddingTop: CARD_GAP },
   texts: { gap: spacing.sm, marginBottom: spacing.xs },
   iconCircle: {
     alignSelf: 'center',

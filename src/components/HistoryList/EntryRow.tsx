@@ -25,8 +25,8 @@ interface EntryRowProps {
   onDelete(entry: FeelingEntry): void;
 }
 
-/** Larger text needs the width of the note icon. */
-const MAX_NOTE_ICON_FONT_SCALE = 1.5;
+/** Larger text takes the note icon's width, and puts the time on its own line. */
+const MAX_COMPACT_FONT_SCALE = 1.5;
 
 /** Pressing the entry opens its note. */
 export const EntryRow = memo(function EntryRowContent({
@@ -37,8 +37,7 @@ export const EntryRow = memo(function EntryRowContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const hasNoteIcon =
-    useWindowDimensions().fontScale <= MAX_NOTE_ICON_FONT_SCALE;
+  const isCompact = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
   const { helperLabel, helperImageId, note } = entry;
   const title = formatEntryTitle(entry);
   const time = formatTime(entry.createdAt, uses24HourClock);
@@ -68,7 +67,7 @@ export const EntryRow = memo(function EntryRowContent({
               color="textSecondary"
               style={styles.detailText}
             >
-              {`${helperName} · ${time}`}
+              {[helperName, time].join(isCompact ? ' · ' : '\n')}
             </AppText>
           </View>
           {note !== '' && (
@@ -77,7 +76,7 @@ export const EntryRow = memo(function EntryRowContent({
             </AppText>
           )}
         </View>
-        {hasNoteIcon && <NotebookPen color={colors.textSecondary} size={20} />}
+        {isCompact && <NotebookPen color={colors.textSecondary} size={20} />}
       </Touchable>
       <IconButton
         variant="plain"

@@ -9,6 +9,8 @@ interface SkeletonProps {
   rowHeight: number;
 }
 
+const MIN_PICTURE_ROW_HEIGHT = 100;
+
 /** Still blocks in the shape of the content that is loading. */
 export function Skeleton({
   columnCount = 1,
@@ -17,6 +19,7 @@ export function Skeleton({
 }: SkeletonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasPicture = rowHeight >= MIN_PICTURE_ROW_HEIGHT;
   return (
     <View
       accessible
@@ -27,7 +30,10 @@ export function Skeleton({
       {Array.from({ length: rowCount }, (_row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { height: rowHeight }]}>
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
-            <View key={columnIndex} style={styles.block} />
+            <View key={columnIndex} style={styles.block}>
+              {hasPicture && <View style={styles.picture} />}
+              <View style={styles.line} />
+            </View>
           ))}
         </View>
       ))}
@@ -51,5 +57,20 @@ const useStyles = createThemedStyles(colors => ({
     opacity: 0.7,
     borderRadius: radii.lg,
     flex: 1,
+    gap: spacing.sm,
+    justifyContent: 'center',
+    padding: 10,
+  },
+  picture: {
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: radii.sm,
+    flex: 1,
+  },
+  line: {
+    backgroundColor: colors.track,
+    borderRadius: radii.round,
+    height: 12,
+    maxWidth: 180,
+    width: '60%',
   },
 }));

@@ -14,6 +14,8 @@ interface StatusMessageProps {
   children?: ReactNode;
 }
 
+const TEXT_WIDTH = 320;
+
 /** An empty or error state that fills a screen which does not scroll itself. */
 export function StatusMessage({
   artwork,
@@ -21,7 +23,7 @@ export function StatusMessage({
   message,
   children,
 }: StatusMessageProps): ReactNode {
-  const { isShort } = useLayout();
+  const { isShort, fontScale } = useLayout();
   const paddingBottom = useBottomInset();
   return (
     <ScrollView
@@ -33,10 +35,11 @@ export function StatusMessage({
       ]}
     >
       {artwork}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth: TEXT_WIDTH * fontScale }]}>
         <AppText
           role="heading"
           variant={isShort ? 'title' : 'display'}
+          maxFontSizeMultiplier={1.4}
           align="center"
         >
           {title}
@@ -63,9 +66,10 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
   },
   shortContent: { flexDirection: 'row', gap: spacing.xxl },
-  texts: { flexShrink: 1, gap: spacing.sm, maxWidth: 320, width: '100%' },
+  texts: { flexShrink: 1, gap: spacing.sm, width: '100%' },
   actions: { gap: CARD_GAP, marginTop: spacing.md },
-  shortActions: { gap: spacing.sm, marginTop: spacing.xs },
+  shortActions: { gap: spacing.sm, marginTop: spacing.sm },
 });
