@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Images from 'lucide-react-native/icons/images';
+import Shapes from 'lucide-react-native/icons/shapes';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Speech from 'lucide-react-native/icons/speech';
+import Type from 'lucide-react-native/icons/type';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +21,7 @@ import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { Sheet } from '../components/Sheet';
 import { TopicRow } from '../components/TopicRow';
+import { useLayout } from '../hooks/useLayout';
 import { spacing } from '../theme';
 
 const PRIVACY_TOPICS = [
@@ -25,7 +30,12 @@ const PRIVACY_TOPICS = [
   { key: 'backup', icon: CloudOff },
 ] as const;
 
-const LICENCES = ['pictures', 'font', 'icons', 'voice'] as const;
+const LICENCES = [
+  { key: 'pictures', icon: Images },
+  { key: 'font', icon: Type },
+  { key: 'icons', icon: Shapes },
+  { key: 'voice', icon: Speech },
+] as const;
 
 function PrivacySection(): ReactNode {
   const { t } = useTranslation();
@@ -48,18 +58,19 @@ function PrivacySection(): ReactNode {
 function LicenceSection(): ReactNode {
   const { t } = useTranslation();
   const [openLicence, setOpenLicence] = useState<
-    (typeof LICENCES)[number] | null
+    (typeof LICENCES)[number]['key'] | null
   >(null);
   return (
     <Section title={t('about.licencesTitle')}>
       <ListCard>
-        {LICENCES.map(licence => (
+        {LICENCES.map(({ key, icon }) => (
           <ListRow
-            key={licence}
+            key={key}
+            icon={icon}
             kind="link"
-            title={t(`about.licences.${licence}.title`)}
-            description={t(`about.licences.${licence}.summary`)}
-            onPress={() => setOpenLicence(licence)}
+            title={t(`about.licences.${key}.title`)}
+            description={t(`about.licences.${key}.summary`)}
+            onPress={() => setOpenLicence(key)}
           />
         ))}
         <TopicRow
@@ -84,6 +95,26 @@ function LicenceSection(): ReactNode {
   );
 }
 
+function Brand(): ReactNode {
+  const { t } = useTranslation();
+  const { isShort } = useLayout();
+  const align = isShort ? undefined : 'center';
+  return (
+    <View style={[styles.brand, isShort && styles.shortBrand]}>
+      <BirdLogo size={88} />
+      <View style={styles.brandTexts}>
+        <AppText variant="display" align={align} maxFontSizeMultiplier={1.4}>
+          {t('common.appName')}
+        </AppText>
+        <AppText align={align}>{t('about.tagline')}</AppText>
+        <AppText variant="caption" color="textSecondary" align={align}>
+          {t('about.version', { version })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -92,20 +123,20 @@ export function AboutScreen(): ReactNode {
       isScrollable
       header={<AppBar title={t('about.title')} onBack={navigation.goBack} />}
     >
-      <View style={styles.brand}>
-        <BirdLogo size={88} />
-        <AppText variant="display">{t('common.appName')}</AppText>
-        <AppText align="center">{t('about.tagline')}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('about.version', { version })}
-        </AppText>
-      </View>
+      <Brand />
       <Columns first={<PrivacySection />} second={<LicenceSection />} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', gap: spacing.xs },
+  brand: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
+  shortBrand: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    justifyContent: 'center',
+    marginBottom: 0,
+  },
+  brandTexts: { flexShrink: 1, gap: spacing.xs },
   notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -10,6 +10,9 @@ interface TopicRowProps {
   body: string;
 }
 
+/** With larger text the body takes the whole width, under the icon. */
+const MAX_INDENTED_FONT_SCALE = 1.3;
+
 /** A row of a `ListCard` that explains something and is not a control. */
 export function TopicRow({
   icon: Icon,
@@ -18,28 +21,29 @@ export function TopicRow({
 }: TopicRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isIndented = useWindowDimensions().fontScale <= MAX_INDENTED_FONT_SCALE;
+  const bodyText = <AppText color="textSecondary">{body}</AppText>;
   return (
-    <View style={styles.row}>
-      <View style={styles.iconTile}>
-        <Icon color={colors.text} size={20} />
+    <View style={styles.topic}>
+      <View style={styles.row}>
+        <View style={styles.iconTile}>
+          <Icon color={colors.text} size={20} />
+        </View>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="label">
+            {title}
+          </AppText>
+          {isIndented && bodyText}
+        </View>
       </View>
-      <View style={styles.texts}>
-        <AppText role="heading" variant="label">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{body}</AppText>
-      </View>
+      {!isIndented && bodyText}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    alignItems: 'flex-start',
-    flexDirection: 'row',
-    gap: 12,
-    padding: spacing.md,
-  },
+  topic: { gap: spacing.sm, padding: spacing.md },
+  row: { alignItems: 'flex-start', flexDirection: 'row', gap: 12 },
   iconTile: {
     backgroundColor: colors.accentSurface,
     borderRadius: radii.md,
