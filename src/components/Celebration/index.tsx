@@ -1,17 +1,20 @@
 import LottieView from 'lottie-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import completionAnimation from '../../assets/animations/completion.json';
 import { getStockImageId } from '../../domain/stockIds';
 import type { BoardItem } from '../../domain/types';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { useLayout } from '../../hooks/useLayout';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { HaloDisc } from '../HaloDisc';
 import { Picture } from '../Picture';
 
 const MAX_STAGE_SIZE = 460;
+const TEXT_HEIGHT = 100;
+const MAX_TEXT_SCALE = 1.4;
 
 /** Takes the place of To Do when every step is finished. */
 export function Celebration({
@@ -20,26 +23,30 @@ export function Celebration({
   reward: BoardItem | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { contentWidth, height, isShort } = useLayout();
+  const { contentWidth, height, fontScale, isWide, isShort } = useLayout();
   const isMotionReduced = useIsMotionReduced();
+  const extraTextHeight =
+    TEXT_HEIGHT * (Math.min(fontScale, MAX_TEXT_SCALE) - 1);
   const stageSize = Math.round(
-    Math.min(contentWidth, height * (isShort ? 0.56 : 0.46), MAX_STAGE_SIZE),
+    Math.min(
+      // In a wide window, All Done takes the other column.
+      contentWidth * (isWide ? 0.54 : 1),
+      height * (isShort ? 0.56 : 0.46) - extraTextHeight,
+      MAX_STAGE_SIZE,
+    ),
   );
   const stage = { width: stageSize, height: stageSize };
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={[styles.stage, stage]}>
-        <View style={[styles.halo, { padding: stageSize * 0.05 }]}>
-          <View style={[styles.circle, { padding: stageSize * 0.11 }]}>
-            <Picture
-              imageId={reward ? reward.imageId : getStockImageId('ui_star')}
-              size={stageSize * 0.42}
-              tile="never"
-            />
-          </View>
-        </View>
+        <HaloDisc diameter={stageSize * 0.64} haloWidth={stageSize * 0.05}>
+          <Picture
+            imageId={reward ? reward.imageId : getStockImageId('ui_star')}
+            size={stageSize * 0.42}
+            tile="never"
+          />
+        </HaloDisc>
         {!isMotionReduced && (
           <View
             aria-hidden
@@ -59,6 +66,7 @@ export function Celebration({
       <AppText
         role="heading"
         variant={isShort ? 'display' : 'hero'}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         align="center"
       >
         {t('schedule.celebration')}
@@ -67,6 +75,7 @@ export function Celebration({
         variant={reward ? 'heading' : 'body'}
         color={reward ? 'text' : 'textSecondary'}
         align="center"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         style={styles.message}
       >
         {reward?.label
@@ -77,7 +86,7 @@ export function Celebration({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   content: {
     alignItems: 'center',
     flexGrow: 1,
@@ -87,12 +96,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
   },
   stage: { alignItems: 'center', justifyContent: 'center' },
-  halo: { backgroundColor: colors.halo, borderRadius: radii.round },
-  circle: {
-    backgroundColor: colors.tileBadge,
-    borderRadius: radii.round,
-    boxShadow: colors.cardShadow,
-  },
   animation: { inset: 0, pointerEvents: 'none', position: 'absolute' },
   message: { alignSelf: 'stretch' },
-}));
+});

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type Layout, useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { HaloDisc } from '../HaloDisc';
 
 interface SummaryStageProps {
   /** Draws the content of the circle, given its diameter. */
@@ -11,65 +13,98 @@ interface SummaryStageProps {
   title: string;
 }
 
+const MIN_DIAMETER = 120;
 const MAX_DIAMETER = 420;
+/** The height of the app bar, the slots, the buttons and the gaps. */
+const CHROME_HEIGHTS = { short: 176, row: 380, stack: 410 };
+/** The height of the texts above and below the circle, at normal text size. */
+const STACKED_TEXT_HEIGHT = 90;
+const MAX_TEXT_SCALE = 1.3;
 
-/** A large circle with a title: the summary's centre, with or without an activity. */
+function getFreeHeight(
+  { height, fontScale, isShort }: Layout,
+  isRow: boolean,
+): number {
+  return isRow
+    ? height - CHROME_HEIGHTS[isShort ? 'short' : 'row']
+    : height - CHROME_HEIGHTS.stack - STACKED_TEXT_HEIGHT * fontScale;
+}
+
+/** A large circle with its texts: the summary's centre, with or without an activity. */
 export function SummaryStage({
   renderContent,
   caption,
   title,
 }: SummaryStageProps): ReactNode {
-  const styles = useStyles();
-  const { contentWidth, height, isShort } = useLayout();
+  const { t } = useTranslation();
+  const layout = useLayout();
+  const { contentWidth, height, isWide, isShort } = layout;
+  const isRow = isWide && contentWidth > height;
+  const isLarge = isWide && !isShort;
   const diameter = Math.round(
     Math.min(
-      contentWidth * 0.8,
-      height * (isShort ? 0.46 : 0.31),
+      contentWidth * (isRow ? 0.4 : 0.8),
+      Math.max(MIN_DIAMETER, getFreeHeight(layout, isRow)),
       MAX_DIAMETER,
     ),
   );
+  const textProps = {
+    align: 'center',
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+  } as const;
+  const thanks = (
+    <AppText
+      role="heading"
+      variant={isLarge ? 'display' : 'heading'}
+      {...textProps}
+    >
+      {t('feelings.thanks')}
+    </AppText>
+  );
+
   return (
-    <View style={[styles.stage, isShort && styles.row]}>
-      <View style={styles.halo}>
-        <View style={[styles.circle, { width: diameter, height: diameter }]}>
-          {renderContent(diameter)}
-        </View>
-      </View>
-      <View collapsable={false} aria-live="polite" style={styles.texts}>
-        {caption ? (
-          <AppText variant="label" color="textSecondary" align="center">
-            {caption}
+    <View
+      style={[styles.stage, isLarge && styles.largeStage, isRow && styles.row]}
+    >
+      {!isRow && thanks}
+      <HaloDisc
+        diameter={diameter}
+        haloWidth={isLarge ? spacing.md : spacing.sm}
+      >
+        {renderContent(diameter)}
+      </HaloDisc>
+      <View style={isRow ? styles.sideTexts : styles.stackedTexts}>
+        {isRow && thanks}
+        <View
+          collapsable={false}
+          aria-live="polite"
+          style={[styles.sentence, isLarge && styles.largeSentence]}
+        >
+          {caption ? (
+            <AppText
+              variant={isLarge ? 'heading' : 'label'}
+              color="textSecondary"
+              {...textProps}
+            >
+              {caption}
+            </AppText>
+          ) : null}
+          <AppText variant={isLarge ? 'hero' : 'display'} {...textProps}>
+            {title}
           </AppText>
-        ) : null}
-        <AppText variant="display" align="center">
-          {title}
-        </AppText>
+        </View>
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   stage: { alignItems: 'center', gap: spacing.sm, justifyContent: 'center' },
+  largeStage: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.lg },
-  halo: {
-    backgroundColor: colors.halo,
-    borderRadius: radii.round,
-    padding: spacing.sm,
-  },
-  circle: {
-    alignItems: 'center',
-    backgroundColor: colors.tileBadge,
-    borderRadius: radii.round,
-    boxShadow: colors.cardShadow,
-    justifyContent: 'center',
-  },
-  // The minimum size keeps the circle still while the title changes.
-  texts: {
-    flexShrink: 1,
-    justifyContent: 'center',
-    maxWidth: '100%',
-    minHeight: 54,
-    minWidth: 200,
-  },
-}));
+  stackedTexts: { alignSelf: 'stretch' },
+  // The fixed width and the minimum heights keep the circle still while the title changes.
+  sideTexts: { flexShrink: 1, gap: spacing.md, width: 400 },
+  sentence: { justifyContent: 'center', minHeight: 54 },
+  largeSentence: { minHeight: 74 },
+});

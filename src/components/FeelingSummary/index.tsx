@@ -17,7 +17,6 @@ import { useOnBackground } from '../../hooks/useOnBackground';
 import type { PlayVoice } from '../../hooks/useVoice';
 import type { SelectionStore } from '../../store/feelingSelectionStore';
 import { spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FeelingSlots } from '../FeelingSlots';
 import { Picture } from '../Picture';
@@ -63,7 +62,7 @@ export function FeelingSummary({
 }: FeelingSummaryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isShort } = useLayout();
+  const { isWide } = useLayout();
   const selection = useStore(store);
   const [isActivityRunning, setIsActivityRunning] = useState(false);
   const helper = getChosenHelper(selection);
@@ -79,7 +78,7 @@ export function FeelingSummary({
   useOnBackground(() => setIsActivityRunning(false));
 
   const footer = (
-    <View style={[styles.buttons, isShort && styles.buttonRow]}>
+    <View style={[styles.buttons, isWide && styles.buttonRow]}>
       {activity && (
         <Button
           variant="contrast"
@@ -93,7 +92,7 @@ export function FeelingSummary({
           onPress={() =>
             guardTap(() => setIsActivityRunning(!isActivityRunning))
           }
-          style={isShort && styles.fill}
+          style={isWide && styles.activityButton}
         />
       )}
       <Button
@@ -101,7 +100,7 @@ export function FeelingSummary({
         label={t('common.done')}
         icon={Check}
         onPress={() => guardTap(navigation.goBack)}
-        style={isShort && styles.fill}
+        style={isWide && styles.doneButton}
       />
     </View>
   );
@@ -110,9 +109,6 @@ export function FeelingSummary({
     <PlayerFrame title={title} footer={footer}>
       <FeelingSlots store={store} fields={['feeling', 'size']}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="heading" align="center">
-            {t('feelings.thanks')}
-          </AppText>
           {Activity ? (
             <Activity
               playVoice={playVoice}
@@ -144,12 +140,12 @@ export function FeelingSummary({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: spacing.sm,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
   buttons: { gap: spacing.sm },
   buttonRow: { flexDirection: 'row' },
-  fill: { flex: 1 },
+  activityButton: { flex: 7 },
+  doneButton: { flex: 3 },
 });

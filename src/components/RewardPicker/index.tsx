@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getStockAudioId } from '../../domain/stockIds';
 import type { BoardItem } from '../../domain/types';
-import { useLayout } from '../../hooks/useLayout';
+import { type Layout, useLayout } from '../../hooks/useLayout';
 import type { PlayVoice } from '../../hooks/useVoice';
-import { spacing } from '../../theme';
+import { maxWidths, spacing, typography } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Grid } from '../Grid';
@@ -20,6 +20,27 @@ interface RewardPickerProps {
   onChoose(reward: BoardItem): void;
 }
 
+const MIN_PICTURE_SIZE = 56;
+const MAX_PICTURE_SIZE = 220;
+/** The height of the app bar, the title, the button and the gaps. */
+const CHROME_HEIGHTS = { short: 220, regular: 260, large: 330 };
+const CARD_PADDING_HEIGHT = 52;
+
+/** The largest size with which `rowCount` rows of cards show without scrolling. */
+function getPictureSize(
+  { height, fontScale, isWide, isShort }: Layout,
+  rowCount: number,
+): number {
+  const tallChromeHeight = CHROME_HEIGHTS[isWide ? 'large' : 'regular'];
+  const rowHeight =
+    (height - (isShort ? CHROME_HEIGHTS.short : tallChromeHeight)) / rowCount;
+  const size =
+    rowHeight - CARD_PADDING_HEIGHT - typography.label.lineHeight * fontScale;
+  return Math.round(
+    Math.min(Math.max(size, MIN_PICTURE_SIZE), MAX_PICTURE_SIZE),
+  );
+}
+
 /** Comes before the first step of a schedule that offers several rewards. */
 export function RewardPicker({
   title,
@@ -28,11 +49,12 @@ export function RewardPicker({
   onChoose,
 }: RewardPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { height, isWide, isShort } = useLayout();
+  const layout = useLayout();
+  const { contentWidth, height, isWide, isShort } = layout;
   const [selectedReward, setSelectedReward] = useState<BoardItem | null>(null);
-  const pictureSize = Math.round(
-    isWide ? Math.min(height * 0.26, 180) : (height * 0.36) / rewards.length,
-  );
+  const isRow = isWide && contentWidth > height;
+  const isLarge = isWide && !isShort;
+  const pictureSize = getPictureSize(layout, isRow ? 1 : rewards.length);
 
   useEffect(
     () => playVoice(getStockAudioId('prompt_pick_reward')),
@@ -56,15 +78,22 @@ export function RewardPicker({
   );
   return (
     <PlayerFrame isScrollable title={title} footer={footer}>
-      <View style={styles.content}>
+      <View
+        style={[
+          styles.content,
+          isLarge && styles.largeContent,
+          !isRow && styles.column,
+        ]}
+      >
         <AppText
           role="heading"
-          variant={isShort ? 'title' : 'display'}
+          variant={isLarge ? 'hero' : 'display'}
+          maxFontSizeMultiplier={1.3}
           align="center"
         >
           {t('schedule.pickReward')}
         </AppText>
-        <Grid columnCount={isWide ? rewards.length : 1}>
+        <Grid columnCount={isRow ? rewards.length : 1}>
           {rewards.map(reward => (
             <PictureCard
               key={reward.id}
@@ -84,5 +113,11 @@ export function RewardPicker({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, justifyContent: 'center' },
+  largeContent: { gap: spacing.xl },
+  column: {
+    alignSelf: 'center',
+    maxWidth: maxWidths.column - 2 * spacing.md,
+    width: '100%',
+  },
   card: { flexGrow: 1, paddingVertical: spacing.md },
 });

@@ -7,6 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { HaloDisc } from '../HaloDisc';
 import { Picture } from '../Picture';
 import { Screen } from '../Screen';
 
@@ -58,25 +59,21 @@ export function FinishView({
       >
         <View style={[styles.content, isShort && styles.shortContent]}>
           <View style={styles.halo}>
-            <View style={styles.halo}>
-              <View
-                style={[styles.disc, { width: discSize, height: discSize }]}
-              >
-                {imageId === null ? (
-                  <BellRing
-                    color={colors.onTileMuted}
-                    size={discSize * 0.4}
-                    strokeWidth={1.4}
-                  />
-                ) : (
-                  <Picture
-                    imageId={imageId}
-                    size={discSize * 0.68}
-                    tile="never"
-                  />
-                )}
-              </View>
-            </View>
+            <HaloDisc diameter={discSize} haloWidth={HALO_WIDTH}>
+              {imageId === null ? (
+                <BellRing
+                  color={colors.onTileMuted}
+                  size={discSize * 0.4}
+                  strokeWidth={1.4}
+                />
+              ) : (
+                <Picture
+                  imageId={imageId}
+                  size={discSize * 0.68}
+                  tile="never"
+                />
+              )}
+            </HaloDisc>
           </View>
           <View style={styles.texts}>
             <AppText
@@ -90,6 +87,7 @@ export function FinishView({
             <AppText
               color="textSecondary"
               align="center"
+              maxFontSizeMultiplier={1.5}
               style={styles.message}
             >
               {message}
@@ -114,12 +112,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.halo,
     borderRadius: radii.round,
     padding: HALO_WIDTH,
-  },
-  disc: {
-    alignItems: 'center',
-    backgroundColor: colors.tileBadge,
-    borderRadius: radii.round,
-    justifyContent: 'center',
   },
   texts: { flexShrink: 1, gap: spacing.sm, maxWidth: '100%' },
   message: { fontSize: 20, lineHeight: 26 },
