@@ -7,6 +7,7 @@ import { AvatarPicker } from '../components/AvatarPicker';
 import { Columns } from '../components/Columns';
 import { ComfortOptions } from '../components/ComfortOptions';
 import { EditorFrame } from '../components/EditorFrame';
+import { HaloDisc } from '../components/HaloDisc';
 import { ListCard } from '../components/ListCard';
 import { ListRow } from '../components/ListRow';
 import { PictureField } from '../components/PictureField';
@@ -17,6 +18,8 @@ import { MAX_PROFILE_NAME_LENGTH } from '../domain/limits';
 import { useProfileForm } from '../hooks/useProfileForm';
 import type { RootScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
+
+const AVATAR_SIZE = 76;
 
 export function ProfileEditorScreen({
   navigation,
@@ -30,7 +33,9 @@ export function ProfileEditorScreen({
   const identity = (
     <>
       <View style={styles.nameRow}>
-        <Avatar imageId={values.imageId} size={82} />
+        <HaloDisc diameter={AVATAR_SIZE} haloWidth={spacing.xs}>
+          <Avatar imageId={values.imageId} size={AVATAR_SIZE} />
+        </HaloDisc>
         <View style={styles.nameField}>
           <TextField
             label={t('common.name')}
@@ -87,6 +92,6 @@ export function ProfileEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  nameRow: { flexDirection: 'row', gap: spacing.md },
+  nameRow: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.md },
   nameField: { flex: 1 },
 });

@@ -3,17 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../components/AppBar';
 import { AppText } from '../components/AppText';
-import { Avatar } from '../components/Avatar';
 import { Button } from '../components/Button';
-import { ListCard } from '../components/ListCard';
-import { ListRow } from '../components/ListRow';
+import { Grid } from '../components/Grid';
+import { ProfileCard } from '../components/ProfileCard';
 import { Screen } from '../components/Screen';
 import {
   useCurrentProfile,
   useProfiles,
 } from '../hooks/queries/profileQueries';
+import { useLayout } from '../hooks/useLayout';
 import type { RootScreenProps } from '../navigation/routes';
-import { getProfileName } from '../utils/getProfileName';
+import { maxWidths } from '../theme';
+
+const MIN_CARD_WIDTH = 156;
+const MAX_COLUMN_COUNT = 3;
 
 export function ProfilesScreen({
   navigation,
@@ -21,6 +24,15 @@ export function ProfilesScreen({
   const { t } = useTranslation();
   const profiles = useProfiles();
   const currentProfileId = useCurrentProfile().id;
+  const { contentWidth, fontScale, isWide, isShort } = useLayout();
+  const fittingCardCount = Math.floor(
+    Math.min(contentWidth, maxWidths.column) / (MIN_CARD_WIDTH * fontScale),
+  );
+  const columnCount = Math.max(
+    1,
+    Math.min(profiles.length, fittingCardCount, MAX_COLUMN_COUNT),
+  );
+  const avatarSize = isWide && !isShort ? 120 : 88;
 
   return (
     <Screen
@@ -37,25 +49,22 @@ export function ProfilesScreen({
         />
       }
     >
-      <AppText color="textSecondary">{t('profiles.explanation')}</AppText>
-      <ListCard>
+      <Grid columnCount={columnCount}>
         {profiles.map(profile => (
-          <ListRow
+          <ProfileCard
             key={profile.id}
-            kind="link"
-            title={getProfileName(profile)}
-            description={
-              profile.id === currentProfileId
-                ? t('profiles.current')
-                : undefined
-            }
-            leading={<Avatar imageId={profile.imageId} size={56} />}
+            profile={profile}
+            isCurrent={profile.id === currentProfileId}
+            avatarSize={avatarSize}
             onPress={() =>
               navigation.navigate('ProfileEditor', { profileId: profile.id })
             }
           />
         ))}
-      </ListCard>
+      </Grid>
+      <AppText color="textSecondary" align="center">
+        {t('profiles.explanation')}
+      </AppText>
     </Screen>
   );
 }

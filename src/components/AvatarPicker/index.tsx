@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +7,10 @@ import {
   DEFAULT_AVATAR_ID,
   getAvatarImageId,
 } from '../../domain/avatars';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { useLayout } from '../../hooks/useLayout';
+import { createThemedStyles, getCardStyle, radii, spacing } from '../../theme';
 import { Avatar } from '../Avatar';
+import { Badge } from '../Badge';
 import { Touchable } from '../Touchable';
 
 interface AvatarPickerProps {
@@ -15,12 +18,20 @@ interface AvatarPickerProps {
   onChange(imageId: string): void;
 }
 
+const GRIDS = {
+  regular: { cellWidth: '16.66%', avatarSize: 42 },
+  large: { cellWidth: '25%', avatarSize: 64 },
+} as const;
+
 export function AvatarPicker({
   imageId,
   onChange,
 }: AvatarPickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isWide, isShort } = useLayout();
+  const { cellWidth, avatarSize } =
+    GRIDS[isWide && !isShort ? 'large' : 'regular'];
   return (
     <View
       role="radiogroup"
@@ -37,10 +48,11 @@ export function AvatarPicker({
             label={t(`profiles.avatars.${name}`)}
             aria-checked={isSelected}
             onPress={() => onChange(avatarId)}
-            style={styles.cell}
+            style={[styles.cell, { width: cellWidth }]}
           >
             <View style={[styles.ring, isSelected && styles.selected]}>
-              <Avatar imageId={avatarId} size={44} />
+              <Avatar imageId={avatarId} size={avatarSize} />
+              {isSelected && <Badge icon={Check} />}
             </View>
           </Touchable>
         );
@@ -50,13 +62,15 @@ export function AvatarPicker({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  cell: { alignItems: 'center', borderRadius: radii.round, width: '16.66%' },
-  ring: {
-    borderColor: colors.border,
-    borderRadius: radii.round,
-    borderWidth: 1,
-    margin: 2,
+  grid: {
+    ...getCardStyle(colors),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    rowGap: spacing.sm,
   },
-  selected: { borderColor: colors.contrast, borderWidth: 3, margin: 0 },
+  cell: { alignItems: 'center', borderRadius: radii.round },
+  ring: { borderRadius: radii.round, padding: 4 },
+  selected: { borderColor: colors.contrast, borderWidth: 2, padding: 2 },
 }));
