@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Grid } from '../Grid';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Sheet } from '../Sheet';
 
@@ -6,6 +7,7 @@ interface ActionSheetProps {
   title: string;
   /** A `false` entry is left out, which suits `condition && action`. */
   actions: readonly (ListRowProps | false)[];
+  columnCount?: number;
   onClose(): void;
 }
 
@@ -13,23 +15,26 @@ interface ActionSheetProps {
 export function ActionSheet({
   title,
   actions,
+  columnCount = 1,
   onClose,
 }: ActionSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      {actions.map(
-        (action, index) =>
-          action && (
-            <ListRow
-              key={index}
-              {...action}
-              onPress={() => {
-                onClose();
-                action.onPress();
-              }}
-            />
-          ),
-      )}
+      <Grid columnCount={columnCount} gap={0}>
+        {actions.map(
+          (action, index) =>
+            action && (
+              <ListRow
+                key={index}
+                {...action}
+                onPress={() => {
+                  onClose();
+                  action.onPress();
+                }}
+              />
+            ),
+        )}
+      </Grid>
     </Sheet>
   );
 }

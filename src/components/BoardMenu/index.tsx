@@ -14,6 +14,7 @@ import {
   useCurrentProfile,
   useProfiles,
 } from '../../hooks/queries/profileQueries';
+import { useLayout } from '../../hooks/useLayout';
 import { useOpenBoardEditor } from '../../hooks/useOpenBoardEditor';
 import { useUnlockedState } from '../../hooks/useUnlockedState';
 import { requestConfirmation } from '../../store/confirmationStore';
@@ -28,6 +29,9 @@ interface BoardMenuProps {
   onClose(): void;
 }
 
+/** In a short window, two columns show every action without scrolling. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+
 /** A board's edit menu on Home, and the steps that follow from it. */
 export function BoardMenu({
   board,
@@ -36,6 +40,7 @@ export function BoardMenu({
 }: BoardMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isShort, fontScale } = useLayout();
   const openBoardEditor = useOpenBoardEditor();
   const currentProfileId = useCurrentProfile().id;
   const otherProfiles = useProfiles().filter(
@@ -83,6 +88,7 @@ export function BoardMenu({
   return (
     <ActionSheet
       title={board.name}
+      columnCount={isShort && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? 2 : 1}
       onClose={onClose}
       actions={[
         {
