@@ -51,6 +51,13 @@ async function loadWithFullStorage(page: Page): Promise<void> {
   await controlPhone(page, phone => phone.setStorageFull(true));
 }
 
+async function loadOldEntries(page: Page): Promise<void> {
+  await seedPreview(page, async ({ phone, createSampleBoards }) => {
+    await createSampleBoards();
+    phone.clock.advance(10 * 24 * 3_600_000);
+  });
+}
+
 function createScene(
   name: string,
   controlNames: (string | RegExp)[],
@@ -73,6 +80,11 @@ export const scenes: Scene[] = [
   createScene('feelings-helper', [...SIZE_STEP, 'Next', 'Headphones']),
   createScene('feelings-summary', [...SCALE, 'Deep breaths']),
   createScene('feelings-summary-no-helper', [...SCALE, 'None of these']),
+  createScene(
+    'feelings-summary-longest-labels',
+    LONGEST_ENTRY,
+    loadLongestLabels,
+  ),
   createScene('feelings-breathing', [
     ...SCALE,
     'Deep breaths',
@@ -92,6 +104,7 @@ export const scenes: Scene[] = [
   },
   createScene('history-week', ['History']),
   createScene('history-month', ['History', '30 days']),
+  createScene('history-period-empty', ['History'], loadOldEntries),
   createScene('history-feeling', ['History', '30 days', /^Worried, size/]),
   createScene('history-filter', ['History', 'Board: All boards']),
   createScene('history-board-empty', [
@@ -106,6 +119,17 @@ export const scenes: Scene[] = [
     'History',
     /^Angry, 4 of 5\. Cuddle/,
   ]),
+  {
+    name: 'history-note-too-long',
+    async prepare(page) {
+      await loadSampleBoards(page);
+      await pressControlsWithDelay(page, ['History', /^\w+, \d of 5\./]);
+      await page
+        .getByRole('textbox', { name: 'Note' })
+        .fill('The bus was late and loud. '.repeat(20));
+    },
+  },
+  createScene('history-delete-entry', ['History', /^Delete \w+, \d of 5/]),
   createScene('history-delete-all', ['History', 'Delete all entries']),
   createScene('history-export', ['History', 'Export history']),
   createScene(

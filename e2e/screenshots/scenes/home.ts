@@ -45,6 +45,7 @@ const CHILD_SWITCHER = /^Switch child/;
 
 export const scenes: Scene[] = [
   { name: 'home-empty', prepare: async () => undefined },
+  { name: 'home-empty-locked', prepare: page => pressControls(page, 'Lock') },
   {
     name: 'home-boards',
     async prepare(page) {
@@ -72,6 +73,45 @@ export const scenes: Scene[] = [
     'Sam',
     'Delete this child',
   ),
+  {
+    name: 'children-only-child',
+    prepare: page => pressControls(page, 'Settings', 'Children'),
+  },
+  {
+    name: 'children-name-missing',
+    prepare: page =>
+      pressControls(page, 'Settings', 'Children', 'Add a child', 'Save'),
+  },
+  {
+    name: 'children-camera-denied',
+    async prepare(page) {
+      await controlPhone(page, phone => phone.permissions.deny('camera'));
+      await pressControls(page, 'Settings', 'Comfort', 'Camera');
+    },
+  },
+  {
+    name: 'children-longest-names',
+    async prepare(page) {
+      await seedPreview(page, async ({ services }) => {
+        const avatarsByName = {
+          'Alexandria Catherine': 'owl',
+          ['W'.repeat(20)]: 'frog',
+          Jo: 'panda',
+          Mateo: 'lion',
+        };
+        for (const [name, avatar] of Object.entries(avatarsByName)) {
+          await services.profiles.saveProfile(null, {
+            name,
+            imageId: `stock:image:avatar_${avatar}`,
+            isVoiceEnabled: true,
+            isMotionReduced: false,
+            isCountdownVisible: true,
+          });
+        }
+      });
+      await pressControls(page, 'Settings', 'Children');
+    },
+  },
   {
     name: 'home-longest-names',
     async prepare(page) {

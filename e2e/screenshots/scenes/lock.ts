@@ -103,6 +103,14 @@ export const scenes: Scene[] = [
     name: 'lock-new-passcode',
     prepare: page => openSettings(page, 'Passcode'),
   },
+  {
+    name: 'lock-mismatch',
+    prepare: async page => {
+      await openSettings(page, 'Passcode');
+      await typeCode(page, PASSCODE);
+      await typeCode(page, '1111');
+    },
+  },
   { name: 'settings', prepare: page => openSettings(page) },
   {
     name: 'settings-passcode-on',
@@ -110,6 +118,14 @@ export const scenes: Scene[] = [
       await openPasscodeKeypad(page);
       await typeCode(page, PASSCODE);
       await openSettings(page);
+    },
+  },
+  {
+    name: 'settings-turn-passcode-off',
+    prepare: async page => {
+      await openPasscodeKeypad(page);
+      await typeCode(page, PASSCODE);
+      await openSettings(page, 'Passcode');
     },
   },
   { name: 'settings-help', prepare: page => openSettings(page, 'Help') },

@@ -177,6 +177,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'timer-step-paused',
+    prepare: async page => {
+      await startStepTimer(page);
+      await advanceInBackground(page, 40_000);
+      await pressControls(page, 'Pause');
+    },
+  },
+  {
     name: 'timer-step-finish',
     prepare: async page => {
       await startStepTimer(page);
