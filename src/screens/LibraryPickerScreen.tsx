@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppBar } from '../components/AppBar';
 import { ClosedEditor } from '../components/ClosedEditor';
 import { LibraryBrowser } from '../components/LibraryBrowser';
-import { Screen } from '../components/Screen';
 import { getRemainingItemCount } from '../domain/boardDraft';
 import { ROLE_CATEGORIES } from '../domain/itemDraft';
 import type { ItemContent } from '../domain/types';
@@ -33,20 +31,13 @@ export function LibraryPickerScreen({
     return <ClosedEditor />;
   }
   return (
-    <Screen
-      header={
-        <AppBar
-          title={t('boardEditor.pickerTitle')}
-          onBack={navigation.goBack}
-        />
-      }
-    >
-      <LibraryBrowser
-        initialCategory={role === 'step' ? undefined : ROLE_CATEGORIES[role]}
-        maxSelectionCount={getRemainingItemCount(draft.values, role)}
-        onPick={addContents}
-        onCreate={label => openItemEditor({ role, label })}
-      />
-    </Screen>
+    <LibraryBrowser
+      title={t('boardEditor.pickerTitle')}
+      initialCategory={role === 'step' ? undefined : ROLE_CATEGORIES[role]}
+      maxSelectionCount={getRemainingItemCount(draft.values, role)}
+      onPick={addContents}
+      onCreate={label => openItemEditor({ role, label })}
+      onBack={navigation.goBack}
+    />
   );
 }

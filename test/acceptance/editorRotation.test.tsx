@@ -76,12 +76,23 @@ describe.each([
     expect(nameField).toBeOnTheScreen();
   });
 
+  test("keeps the library picker's selection", async () => {
+    const app = await renderEditor();
+    await pressButtons('Library', 'Good morning');
+
+    await app.resizeWindow(rotatedSize);
+
+    expect(queryButton('Add 1')).toBeOnTheScreen();
+  });
+
   test("keeps the Item Editor's recording running", async () => {
     const app = await renderEditor();
     await pressButtons('New step', 'My voice');
 
     await app.resizeWindow(rotatedSize);
+    await app.advanceTime(2000);
+    await pressButton('Stop');
 
-    expect(queryButton('Stop')).toBeOnTheScreen();
+    expect(queryButton('Record again')).toBeOnTheScreen();
   });
 });

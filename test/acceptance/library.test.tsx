@@ -167,3 +167,12 @@ test("one child never sees another's own items, only those for all children", as
   expect(queryButton('Our school')).toBeOnTheScreen();
   expect(queryButton("Fox's house")).toBeNull();
 });
+
+test('at 200% text an item opens from its row', async () => {
+  await renderApp({ windowSize: { width: 360, height: 740, fontScale: 2 } });
+  await pressButton('Library');
+
+  await pressButton('Wake up');
+
+  expect(queryButton('Play sound')).toBeOnTheScreen();
+});

@@ -98,3 +98,20 @@ test('a rendering failure shows a message and leaves no file', async () => {
   expect(screen.getByText(/could not be sent/)).toBeOnTheScreen();
   expect(phone.fileStorage.listFiles('/cache')).toEqual([]);
 });
+
+test('a board with nothing to print offers its editor', async () => {
+  await renderPrintScreen(buildSchedule({}, []));
+
+  await pressButton('Edit board');
+
+  expect(queryButton('New step')).toBeOnTheScreen();
+});
+
+test('a rotation keeps the chosen layout', async () => {
+  const app = await renderPrintScreen();
+  await pressButton('Cut-out cards');
+
+  await app.resizeWindow({ width: 740, height: 360 });
+
+  expect(queryButton('Cut-out cards')).toBeChecked();
+});

@@ -162,3 +162,37 @@ test('the display stays on only while the file is made', async () => {
   await settle(resumeZipping);
   expect(phone.device.isKeptAwake).toBe(false);
 });
+
+test('the cards of the shared board are shown', async () => {
+  await renderShareScreen();
+
+  expect(screen.getByText('Wake up')).toBeOnTheScreen();
+});
+
+test('a backup lists its boards', async () => {
+  await renderWithBoard();
+
+  await openBackupScreen();
+
+  expect(screen.getByText('Morning')).toBeOnTheScreen();
+});
+
+test('an empty backup offers a new board', async () => {
+  await renderApp();
+  await openBackupScreen();
+
+  await pressButton('New board');
+
+  expect(screen.getByText('Make your own')).toBeOnTheScreen();
+});
+
+test('a rotation does not interrupt the file being made', async () => {
+  const app = await renderShareScreen();
+  const resumeZipping = holdZipping(app.phone);
+  await pressButton('Share');
+
+  await app.resizeWindow({ width: 740, height: 360 });
+  await settle(resumeZipping);
+
+  expect(app.phone.fileExchange.sharedFiles).toHaveLength(1);
+});

@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
   createLibraryScene('capture-microphone-denied', async page => {
     await controlPhone(page, phone => phone.permissions.deny('microphone'));
     await pressControls(page, 'New item', 'My voice');
-    await findControl(page, 'Open settings').scrollIntoViewIfNeeded();
+    await findControl(page, 'Open settings').waitFor();
   }),
   createLibraryScene('capture-permission-denied', async page => {
     await controlPhone(page, phone => phone.permissions.deny('camera'));

@@ -75,6 +75,9 @@ export function AudioField({
 
   return (
     <>
+      {recordingMutation.data?.status === 'denied' && (
+        <PermissionBanner name="microphone" />
+      )}
       <ListCard>
         <ListRow
           kind="radio"
@@ -124,9 +127,6 @@ export function AudioField({
           label={t('capture.otherWords')}
           onPress={() => setIsStockPickerOpen(true)}
         />
-      )}
-      {recordingMutation.data?.status === 'denied' && (
-        <PermissionBanner name="microphone" />
       )}
       {controls && <RecordingDialog progress={progress} controls={controls} />}
       {isStockPickerOpen && (

@@ -12,6 +12,7 @@ import { hasChanges } from '../../domain/drafts';
 import { MAX_BOARD_NAME_LENGTH } from '../../domain/limits';
 import type { BoardType } from '../../domain/types';
 import { useSaveBoardDraft } from '../../hooks/queries/editorQueries';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDraftExit } from '../../hooks/useDraftExit';
 import { useLayout } from '../../hooks/useLayout';
 import {
@@ -56,6 +57,7 @@ export function BoardForm({
 }: BoardFormProps): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const bottomInset = useBottomInset();
   const { values } = draft;
   const { type, name, waitSeconds } = values.options;
   const [role, setRole] = useState(LIST_ROLES[type][0]);
@@ -124,6 +126,7 @@ export function BoardForm({
           items={values.items[role]}
           getRowContent={getRowContent}
           onReorder={reorderItems}
+          bottomInset={bottomInset}
           header={
             <View style={styles.header}>
               <TextField
@@ -155,7 +158,10 @@ export function BoardForm({
           <View style={styles.column}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.options}
+              contentContainerStyle={[
+                styles.options,
+                { paddingBottom: bottomInset },
+              ]}
             >
               {waitTimeField}
               {optionFields}

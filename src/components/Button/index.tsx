@@ -34,6 +34,9 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A compact button shares its row with a title or another button. */
+export const MAX_COMPACT_FONT_SCALE = 1.5;
+
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   accent: 'onAccent',
   contrast: 'onContrast',
@@ -86,8 +89,9 @@ export function Button({
         variant={isChildSize ? 'heading' : 'label'}
         color={colorName}
         align="center"
-        // A compact button shares its row with a title.
-        maxFontSizeMultiplier={size === 'compact' ? 1.5 : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={
+          size === 'compact' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
+        }
         style={styles.label}
       >
         {label}

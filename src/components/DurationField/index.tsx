@@ -39,10 +39,7 @@ export function DurationField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const presetWidthStyle =
-    fontScale > MAX_FIVE_COLUMN_FONT_SCALE
-      ? styles.threePerRow
-      : styles.fivePerRow;
+  const isLargeText = fontScale > MAX_FIVE_COLUMN_FONT_SCALE;
   const presets = isOptional
     ? [null, ...DURATION_PRESETS_SECONDS]
     : DURATION_PRESETS_SECONDS;
@@ -58,7 +55,11 @@ export function DurationField({
             }
             isSelected={preset === seconds}
             onPress={() => onChange(preset)}
-            style={[styles.preset, presetWidthStyle]}
+            style={[
+              styles.preset,
+              isLargeText ? styles.threePerRow : styles.fivePerRow,
+              isLargeText && preset === null && styles.onePerRow,
+            ]}
           />
         ))}
       </View>
@@ -102,6 +103,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   fivePerRow: { flexBasis: '17%' },
   threePerRow: { flexBasis: '30%' },
+  onePerRow: { flexBasis: '100%' },
   stepper: {
     alignItems: 'center',
     backgroundColor: colors.surface,

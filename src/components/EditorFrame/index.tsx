@@ -17,7 +17,7 @@ interface EditorFrameProps {
   children: ReactNode;
 }
 
-/** The `Screen` of an editor. In a short window Save moves from the footer to the header. */
+/** The `Screen` of an editor. In a short or wide window Save moves from the footer to the header. */
 export function EditorFrame({
   title,
   isSaving,
@@ -26,13 +26,14 @@ export function EditorFrame({
   ...screenProps
 }: EditorFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const { isShort, isWide } = useLayout();
+  const isSaveInHeader = isShort || isWide;
   // A photo or recording joins the draft only once it is stored.
   const isCapturing = useIsMutating({ mutationKey: CAPTURE_MUTATION_KEY }) > 0;
   const saveButton = (
     <Button
       label={t('common.save')}
-      size={isShort ? 'compact' : 'regular'}
+      size={isSaveInHeader ? 'compact' : 'regular'}
       isBusy={isSaving || isCapturing}
       onPress={onSave}
     />
@@ -40,9 +41,13 @@ export function EditorFrame({
   return (
     <Screen
       header={
-        <AppBar title={title} onBack={onBack} actions={isShort && saveButton} />
+        <AppBar
+          title={title}
+          onBack={onBack}
+          actions={isSaveInHeader && saveButton}
+        />
       }
-      footer={!isShort && saveButton}
+      footer={!isSaveInHeader && saveButton}
       {...screenProps}
     />
   );

@@ -7,7 +7,8 @@ import { Card } from '../Card';
 import { ItemPreviewGrid } from '../ItemPreviewGrid';
 import { Section } from '../Section';
 
-const MIN_CELL_WIDTH = 100;
+const COMPACT_CELL = { minWidth: 95, pictureSize: 72 };
+const LARGE_CELL = { minWidth: 160, pictureSize: 128 };
 
 /** The cards of the board that is about to be shared. */
 export function SharedCards({ boardId }: { boardId: string }): ReactNode {
@@ -15,10 +16,12 @@ export function SharedCards({ boardId }: { boardId: string }): ReactNode {
   const { data: content } = useBoard(boardId);
   const { fontScale, isWide, isShort } = useLayout();
   const columnWidth = useColumnWidth();
-  const columnCount = Math.max(
-    1,
-    Math.floor(columnWidth / (MIN_CELL_WIDTH * fontScale)),
+  const cell = isWide && !isShort ? LARGE_CELL : COMPACT_CELL;
+  const minCellWidth = Math.max(
+    cell.minWidth,
+    COMPACT_CELL.minWidth * fontScale,
   );
+  const columnCount = Math.max(1, Math.floor(columnWidth / minCellWidth));
 
   return (
     content && (
@@ -27,7 +30,7 @@ export function SharedCards({ boardId }: { boardId: string }): ReactNode {
           <ItemPreviewGrid
             items={content.items}
             columnCount={columnCount}
-            pictureSize={isWide && !isShort ? 84 : 72}
+            pictureSize={cell.pictureSize}
           />
         </Card>
       </Section>

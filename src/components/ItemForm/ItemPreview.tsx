@@ -11,16 +11,18 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Picture } from '../Picture';
+import { SizeSwatch } from '../SizeSwatch';
 
 interface ItemPreviewProps {
   content: ItemContent;
-  hasPicture: boolean;
+  /** Set for a size level, which has a swatch instead of a picture. */
+  sizeLevelIndex: number | null;
 }
 
 /** The card as the child will see and hear it. */
 export function ItemPreview({
   content: { label, imageId, audioId },
-  hasPicture,
+  sizeLevelIndex,
 }: ItemPreviewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,6 +30,8 @@ export function ItemPreview({
   const { isWide, isShort } = useLayout();
   const playback = useRef<Playback>(null);
   const isLarge = isWide && !isShort;
+  const pictureSize = isLarge ? 220 : 96;
+  const hasAudio = audioId !== null;
   const isBlank = label.trim() === '' && imageId === null;
 
   useEffect(() => () => playback.current?.stop(), [audioId]);
@@ -43,8 +47,10 @@ export function ItemPreview({
     <Card
       style={[styles.card, isLarge ? styles.largeCard : styles.compactCard]}
     >
-      {hasPicture && (
-        <Picture imageId={imageId} size={isLarge ? 220 : 96} tile="always" />
+      {sizeLevelIndex === null ? (
+        <Picture imageId={imageId} size={pictureSize} tile="always" />
+      ) : (
+        <SizeSwatch levelIndex={sizeLevelIndex} size={pictureSize} />
       )}
       <AppText
         variant={isLarge ? 'display' : 'heading'}
@@ -59,11 +65,11 @@ export function ItemPreview({
       <IconButton
         label={t('itemEditor.play')}
         variant="plain"
-        color="onAccent"
+        color={hasAudio ? 'onAccent' : 'text'}
         icon={Play}
-        isDisabled={audioId === null}
+        isDisabled={!hasAudio}
         onPress={playAudio}
-        style={styles.playButton}
+        style={hasAudio ? styles.playButton : styles.disabledPlayButton}
       />
     </Card>
   );
@@ -76,4 +82,5 @@ const useStyles = createThemedStyles(colors => ({
   compactLabel: { flex: 1, minWidth: 0 },
   largeLabel: { alignSelf: 'stretch' },
   playButton: { backgroundColor: colors.accent },
+  disabledPlayButton: { backgroundColor: colors.track },
 }));

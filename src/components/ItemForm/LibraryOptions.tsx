@@ -1,13 +1,15 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { STOCK_ENTRIES } from '../../assets/stock/stockEntries';
 import type { ItemValues } from '../../domain/itemDraft';
-import { ITEM_CATEGORIES } from '../../domain/types';
+import { ITEM_CATEGORIES, type ItemCategory } from '../../domain/types';
 import { useProfiles } from '../../hooks/queries/profileQueries';
 import { updateItemValues } from '../../store/draftStore';
 import { ActionSheet } from '../ActionSheet';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
+import { Picture } from '../Picture';
 import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
 import { SelectButton } from '../SelectButton';
@@ -16,6 +18,12 @@ interface LibraryOptionsProps {
   values: ItemValues;
   /** True for a board's item, which goes to the library only on request. */
   isOptional: boolean;
+}
+
+function getCategoryImageId(category: ItemCategory): string | null {
+  return (
+    STOCK_ENTRIES.find(entry => entry.category === category)?.imageId ?? null
+  );
 }
 
 export function LibraryOptions({
@@ -75,6 +83,9 @@ export function LibraryOptions({
           actions={ITEM_CATEGORIES.map(category => ({
             kind: 'radio',
             title: t(`categories.${category}`),
+            leading: (
+              <Picture imageId={getCategoryImageId(category)} size={36} />
+            ),
             isChecked: category === values.category,
             onPress: () => updateItemValues(() => ({ category })),
           }))}

@@ -14,6 +14,7 @@ import {
 } from '../../domain/itemDraft';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
 import { useSaveLibraryItem } from '../../hooks/queries/editorQueries';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDraftExit } from '../../hooks/useDraftExit';
 import { usePersistDrafts } from '../../hooks/usePersistDrafts';
 import {
@@ -50,9 +51,16 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
   const { t } = useTranslation();
   const { boardItem, values, initialValues } = draft;
   const boardType = useDraftStore(state => state.board?.values.options.type);
+  const sizeLevelIndex = useDraftStore(
+    state =>
+      state.board?.values.items.size.findIndex(
+        ({ id }) => id === boardItem?.id,
+      ) ?? null,
+  );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const scrollView = useRef<ScrollView>(null);
   const labelInput = useRef<TextInput>(null);
+  const paddingBottom = useBottomInset();
   const persistDrafts = usePersistDrafts();
   const exitEditor = useDraftExit(hasChanges(draft), closeItemDraft);
   const saveMutation = useSaveLibraryItem(savedDraft => {
@@ -108,12 +116,15 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         <Columns
           first={
             <>
-              <ItemPreview content={values} hasPicture={!isSize} />
+              <ItemPreview
+                content={values}
+                sizeLevelIndex={isSize ? sizeLevelIndex : null}
+              />
               <TextField
                 ref={labelInput}
                 label={t('itemEditor.label')}
@@ -191,5 +202,5 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.md, paddingTop: spacing.xs },
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 });

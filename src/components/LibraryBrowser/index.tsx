@@ -5,27 +5,36 @@ import { StyleSheet, View } from 'react-native';
 import type { LibraryEntry } from '../../domain/libraryRows';
 import type { ItemCategory, ItemContent } from '../../domain/types';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useLayout } from '../../hooks/useLayout';
 import { showToast } from '../../store/toastStore';
 import { maxWidths, spacing } from '../../theme';
+import { AppBar } from '../AppBar';
 import { Button } from '../Button';
 import { LibraryGrid } from '../LibraryGrid';
+import { Screen } from '../Screen';
 
 interface LibraryBrowserProps {
+  title: string;
   initialCategory?: ItemCategory;
   maxSelectionCount: number;
   /** Receives copies, in the order in which they were selected. */
   onPick(contents: ItemContent[]): void;
   onCreate(label: string): void;
+  onBack(): void;
 }
 
-/** Picks several library items at once. */
+/** A `Screen` that picks several library items at once. */
 export function LibraryBrowser({
+  title,
   initialCategory,
   maxSelectionCount,
   onPick,
   onCreate,
+  onBack,
 }: LibraryBrowserProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort, isWide } = useLayout();
+  const isAddInHeader = isShort || isWide;
   const paddingBottom = useBottomInset();
   const [selection, setSelection] = useState<readonly LibraryEntry[]>([]);
   const selectedIds = selection.map(entry => entry.id);
@@ -43,32 +52,46 @@ export function LibraryBrowser({
     }
   }
 
+  function pickSelection(): void {
+    onPick(
+      selection.map(({ label, imageId, audioId }) => ({
+        label,
+        imageId,
+        audioId,
+      })),
+    );
+  }
+
+  const addButton = selection.length > 0 && (
+    <Button
+      label={t('library.add', { count: selection.length })}
+      icon={Plus}
+      size={isAddInHeader ? 'compact' : 'regular'}
+      onPress={pickSelection}
+    />
+  );
   return (
-    <View style={styles.browser}>
-      {selection.length > 0 && (
-        <View style={[styles.footer, { paddingBottom }]}>
-          <Button
-            label={t('library.add', { count: selection.length })}
-            icon={Plus}
-            onPress={() =>
-              onPick(
-                selection.map(({ label, imageId, audioId }) => ({
-                  label,
-                  imageId,
-                  audioId,
-                })),
-              )
-            }
-          />
-        </View>
-      )}
-      <LibraryGrid
-        initialFilter={initialCategory}
-        selectedIds={selectedIds}
-        onPress={toggleEntry}
-        onCreate={onCreate}
-      />
-    </View>
+    <Screen
+      header={
+        <AppBar
+          title={title}
+          onBack={onBack}
+          actions={isAddInHeader && addButton}
+        />
+      }
+    >
+      <View style={styles.browser}>
+        {addButton && !isAddInHeader && (
+          <View style={[styles.footer, { paddingBottom }]}>{addButton}</View>
+        )}
+        <LibraryGrid
+          initialFilter={initialCategory}
+          selectedIds={selectedIds}
+          onPress={toggleEntry}
+          onCreate={onCreate}
+        />
+      </View>
+    </Screen>
   );
 }
 

@@ -11,6 +11,7 @@ import type { ImageOrigin } from '../../adapters/imagePicker';
 import type { DraftKey } from '../../domain/drafts';
 import { getStockImageId } from '../../domain/stockIds';
 import { CAPTURE_MUTATION_KEY } from '../../hooks/queries/queryKeys';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
@@ -28,7 +29,8 @@ interface PictureFieldProps {
   onBeforeCapture?(): Promise<void>;
 }
 
-const MAX_ROW_FONT_SCALE = 1.4;
+/** Per unit of font scale. A narrower column stacks the sources. */
+const MIN_ROW_WIDTH = 190;
 
 /** The three sources of a picture. The parent shows the result. */
 export function PictureField({
@@ -39,7 +41,8 @@ export function PictureField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useColumnWidth() < MIN_ROW_WIDTH * fontScale;
   const { capture } = useServices();
   const [isStockPickerOpen, setIsStockPickerOpen] = useState(false);
   const photoMutation = useMutation({

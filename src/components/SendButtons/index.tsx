@@ -3,6 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileSender } from '../../hooks/useFileSender';
+import { useLayout } from '../../hooks/useLayout';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -13,6 +14,8 @@ import { TaskProgress } from '../TaskProgress';
 export function SendButtons({ sender }: { sender: FileSender }): ReactNode {
   const { t } = useTranslation();
   const { sendFile, pendingDestination, progress, errorMessage } = sender;
+  const { isShort } = useLayout();
+  const size = isShort ? 'compact' : 'regular';
   return (
     <>
       {errorMessage !== null && (
@@ -23,15 +26,17 @@ export function SendButtons({ sender }: { sender: FileSender }): ReactNode {
           <TaskProgress label={t('share.preparing')} progress={progress} />
         </Card>
       )}
-      <ButtonRow>
+      <ButtonRow isCompact={isShort}>
         <Button
           variant="outlined"
+          size={size}
           label={t('share.save')}
           isBusy={pendingDestination === 'save'}
           isDisabled={pendingDestination === 'share'}
           onPress={() => sendFile('save')}
         />
         <Button
+          size={size}
           label={t('share.share')}
           icon={Share2}
           isBusy={pendingDestination === 'share'}

@@ -31,7 +31,7 @@ export function Sheet({
         <AppText
           role="heading"
           variant="heading"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingTop: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { padding: spacing.xs, paddingBottom: spacing.sm },
   footer: { padding: spacing.md, paddingTop: spacing.sm },
 });
