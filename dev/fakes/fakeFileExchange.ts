@@ -55,9 +55,7 @@ export class FakeFileExchange
       this.throwIfFailing('pickFile');
       const file = this.nextPickedFile ?? (await this.host.chooseFile());
       this.nextPickedFile = null;
-      return (
-        file && { ...this.createExternalFile(file), bytes: file.bytes.length }
-      );
+      return file && this.createExternalFile(file);
     });
   }
 
@@ -115,6 +113,6 @@ export class FakeFileExchange
   private createExternalFile({ name, bytes }: NamedFile): ExternalFile {
     const uri = `content://documents/${this.externalBytesByUri.size}/${encodeURIComponent(name)}`;
     this.externalBytesByUri.set(uri, bytes);
-    return { uri };
+    return { uri, bytes: bytes.length };
   }
 }

@@ -42,6 +42,7 @@ export class FakeNotificationScheduler
   readonly openedSettings: ('notifications' | 'exactAlarms')[] = [];
   readonly trayChanges = new Emitter<void>();
   private readonly presses = new LaunchEmitter<string>();
+  private readonly pressedIds = new Set<string>();
   private timeout: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -76,6 +77,7 @@ export class FakeNotificationScheduler
       throw new Error(`timestamp ${timestamp} must be in the future`);
     }
     this.scheduledIds.push(id);
+    this.pressedIds.delete(id);
     this.pending = [
       ...omitId(this.pending, id),
       { ...notification, isExact: this.areExactAlarmsAllowed },
@@ -94,6 +96,10 @@ export class FakeNotificationScheduler
   async getPendingIds(): Promise<string[]> {
     this.throwIfFailing('getPendingIds');
     return this.pending.map(({ id }) => id);
+  }
+
+  async getShownIds(): Promise<string[]> {
+    return [...this.displayed.map(({ id }) => id), ...this.pressedIds];
   }
 
   subscribeToPresses(listener: (id: string) => void): Unsubscribe {
@@ -140,6 +146,7 @@ export class FakeNotificationScheduler
       throw new Error(`No displayed notification has the id "${id}"`);
     }
     this.dismiss(id);
+    this.pressedIds.add(id);
     this.appLifecycle.setState('foreground');
     this.presses.emit(id);
   }

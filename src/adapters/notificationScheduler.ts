@@ -32,7 +32,7 @@ export interface NotificationScheduler {
   /** Ids that are scheduled and have not fired, or that Android is known to have suppressed. */
   getPendingIds(): Promise<string[]>;
   /** Ids that are in the tray, or were pressed since they were last scheduled. */
-  getShownIds?(): Promise<string[]>;
+  getShownIds(): Promise<string[]>;
   /** Also reports, once, the press that launched the app. */
   subscribeToPresses(listener: (id: string) => void): Unsubscribe;
   openNotificationSettings(): Promise<void>;

@@ -10,9 +10,6 @@ let scheduler: TimerDriver['phone']['notificationScheduler'];
 beforeEach(async () => {
   driver = await TimerDriver.launch();
   scheduler = driver.phone.notificationScheduler;
-  Object.assign(scheduler, {
-    getShownIds: async () => scheduler.displayed.map(({ id }) => id),
-  });
 });
 
 describe('a timer that was left with notifications denied', () => {

@@ -142,7 +142,7 @@ export function createTimerAlertService(
         const isGranted = await areNotificationsGranted();
         // A late alarm is still pending, and so is one that "Force stop" removed.
         const pendingIds = await scheduler.getPendingIds();
-        const shownIds = (await scheduler.getShownIds?.()) ?? [];
+        const shownIds = await scheduler.getShownIds();
         // A notification that was swiped away leaves no trace. It counts as
         // sounded if notifications were granted both before and after zero.
         return timers
