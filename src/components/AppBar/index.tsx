@@ -23,16 +23,19 @@ export function AppBar({
   actions,
 }: AppBarProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
+  const { isShort, isWide } = useLayout();
+  const sideStyle = isWide ? styles.wideSide : styles.side;
   return (
     <View style={[styles.bar, isShort && styles.shortBar]}>
       {onBack ? (
-        <IconButton
-          isForChild
-          label={t('common.back')}
-          icon={ChevronLeft}
-          onPress={onBack}
-        />
+        <View style={[styles.back, sideStyle]}>
+          <IconButton
+            isForChild
+            label={t('common.back')}
+            icon={ChevronLeft}
+            onPress={onBack}
+          />
+        </View>
       ) : (
         leading
       )}
@@ -50,9 +53,7 @@ export function AppBar({
           {title}
         </AppText>
       )}
-      <View style={[styles.actions, onBack && styles.balancedActions]}>
-        {actions}
-      </View>
+      <View style={[styles.actions, onBack && sideStyle]}>{actions}</View>
     </View>
   );
 }
@@ -74,5 +75,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     justifyContent: 'flex-end',
   },
-  balancedActions: { minWidth: touchTargets.adult },
+  back: { alignItems: 'flex-start' },
+  // Equal sides centre the title. A wide side also fits a Save button.
+  side: { minWidth: touchTargets.adult },
+  wideSide: { minWidth: 112 },
 });
