@@ -19,6 +19,8 @@ const MAX_DIAMETER = 420;
 const CHROME_HEIGHTS = { short: 176, row: 380, stack: 410 };
 /** The height of the texts above and below the circle, at normal text size. */
 const STACKED_TEXT_HEIGHT = 90;
+/** Fixed, so that the circle stays still while the title changes. */
+const SIDE_TEXT_WIDTHS = { regular: 320, large: 440 };
 const MAX_TEXT_SCALE = 1.3;
 
 function getFreeHeight(
@@ -73,7 +75,16 @@ export function SummaryStage({
       >
         {renderContent(diameter)}
       </HaloDisc>
-      <View style={isRow ? styles.sideTexts : styles.stackedTexts}>
+      <View
+        style={
+          isRow
+            ? [
+                styles.sideTexts,
+                { width: SIDE_TEXT_WIDTHS[isLarge ? 'large' : 'regular'] },
+              ]
+            : styles.stackedTexts
+        }
+      >
         {isRow && thanks}
         <View
           collapsable={false}
@@ -103,8 +114,8 @@ const styles = StyleSheet.create({
   largeStage: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.lg },
   stackedTexts: { alignSelf: 'stretch' },
-  // The fixed width and the minimum heights keep the circle still while the title changes.
-  sideTexts: { flexShrink: 1, gap: spacing.md, width: 400 },
+  sideTexts: { flexShrink: 1, gap: spacing.md },
+  // The minimum heights fit the caption, which an activity does not have.
   sentence: { justifyContent: 'center', minHeight: 54 },
   largeSentence: { minHeight: 74 },
 });

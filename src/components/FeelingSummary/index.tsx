@@ -33,6 +33,9 @@ interface FeelingSummaryProps {
   guardTap(action: () => void): void;
 }
 
+/** With larger text, the activity's label needs more than half of the row. */
+const MAX_EQUAL_BUTTONS_FONT_SCALE = 1.3;
+
 const ACTIVITY_COMPONENTS = {
   breathing: BreathingActivity,
   counting: CountingActivity,
@@ -62,7 +65,7 @@ export function FeelingSummary({
 }: FeelingSummaryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const { isWide, fontScale } = useLayout();
   const selection = useStore(store);
   const [isActivityRunning, setIsActivityRunning] = useState(false);
   const helper = getChosenHelper(selection);
@@ -92,7 +95,12 @@ export function FeelingSummary({
           onPress={() =>
             guardTap(() => setIsActivityRunning(!isActivityRunning))
           }
-          style={isWide && styles.activityButton}
+          style={
+            isWide &&
+            (fontScale > MAX_EQUAL_BUTTONS_FONT_SCALE
+              ? styles.wideButton
+              : styles.button)
+          }
         />
       )}
       <Button
@@ -100,7 +108,7 @@ export function FeelingSummary({
         label={t('common.done')}
         icon={Check}
         onPress={() => guardTap(navigation.goBack)}
-        style={isWide && styles.doneButton}
+        style={isWide && styles.button}
       />
     </View>
   );
@@ -146,6 +154,6 @@ const styles = StyleSheet.create({
   },
   buttons: { gap: spacing.sm },
   buttonRow: { flexDirection: 'row' },
-  activityButton: { flex: 7 },
-  doneButton: { flex: 3 },
+  button: { flex: 3 },
+  wideButton: { flex: 7 },
 });

@@ -27,6 +27,8 @@ const ROWS: Digit[][] = [
   ['7', '8', '9'],
 ];
 
+const LARGE_DIGIT_KEY_SIZE = 88;
+
 export function DigitKeys({
   keySize,
   rowGap,
@@ -49,7 +51,10 @@ export function DigitKeys({
         onPress={() => onDigit(digit)}
         style={[styles.key, cell]}
       >
-        <AppText variant="display" maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant={keySize >= LARGE_DIGIT_KEY_SIZE ? 'hero' : 'display'}
+          maxFontSizeMultiplier={1.5}
+        >
           {digit}
         </AppText>
       </Touchable>
@@ -73,7 +78,7 @@ export function DigitKeys({
           onPress={onDelete}
           style={cell}
         >
-          <Delete color={colors.text} size={26} />
+          <Delete color={colors.text} size={keySize * 0.38} />
         </Touchable>
       </View>
     </View>
