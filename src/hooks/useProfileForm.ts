@@ -29,6 +29,7 @@ import { useServices } from './useServices';
 interface ProfileForm {
   values: ProfileOptions;
   nameError: string | null;
+  isNameOptional: boolean;
   isSaving: boolean;
   canDelete: boolean;
   changeValues(changes: Partial<ProfileOptions>): void;
@@ -108,6 +109,7 @@ export function useProfileForm(profileId: string | null): ProfileForm {
   return {
     values,
     nameError: hasTriedToSave ? nameError : null,
+    isNameOptional,
     isSaving,
     canDelete: storedProfile !== undefined && profiles.length > 1,
     changeValues: newChanges => changeProfileDraft(profileId, newChanges),

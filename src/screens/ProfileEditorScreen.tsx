@@ -40,6 +40,9 @@ export function ProfileEditorScreen({
           <TextField
             label={t('common.name')}
             value={values.name}
+            placeholder={
+              form.isNameOptional ? t('profiles.defaultName') : undefined
+            }
             characterLimit={MAX_PROFILE_NAME_LENGTH}
             error={form.nameError}
             autoCapitalize="words"
