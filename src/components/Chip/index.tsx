@@ -31,6 +31,7 @@ export function Chip({
         variant="captionStrong"
         color={isSelected ? 'onContrast' : 'text'}
         align="center"
+        maxFontSizeMultiplier={1.7}
       >
         {label}
       </AppText>

@@ -1,8 +1,8 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STOCK_ENTRIES } from '../../assets/stock/stockEntries';
 import type { ItemValues } from '../../domain/itemDraft';
+import { getStockImageId } from '../../domain/stockIds';
 import { ITEM_CATEGORIES, type ItemCategory } from '../../domain/types';
 import { useProfiles } from '../../hooks/queries/profileQueries';
 import { updateItemValues } from '../../store/draftStore';
@@ -20,11 +20,20 @@ interface LibraryOptionsProps {
   isOptional: boolean;
 }
 
-function getCategoryImageId(category: ItemCategory): string | null {
-  return (
-    STOCK_ENTRIES.find(entry => entry.category === category)?.imageId ?? null
-  );
-}
+const CATEGORY_IMAGE_KEYS: Record<ItemCategory, string> = {
+  routine: 'wake_up',
+  hygiene: 'wash_hands',
+  clothes: 'shirt',
+  food: 'cereal',
+  school: 'school',
+  play: 'play',
+  places: 'car',
+  people: 'family',
+  chores: 'tidy_up',
+  health: 'doctor',
+  feelings: 'happy',
+  calming: 'deep_breaths',
+};
 
 export function LibraryOptions({
   values,
@@ -84,7 +93,10 @@ export function LibraryOptions({
             kind: 'radio',
             title: t(`categories.${category}`),
             leading: (
-              <Picture imageId={getCategoryImageId(category)} size={36} />
+              <Picture
+                imageId={getStockImageId(CATEGORY_IMAGE_KEYS[category])}
+                size={36}
+              />
             ),
             isChecked: category === values.category,
             onPress: () => updateItemValues(() => ({ category })),

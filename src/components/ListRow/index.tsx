@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   radii,
@@ -25,6 +25,9 @@ export interface ListRowProps {
   isDestructive?: boolean;
   onPress(): void;
 }
+
+/** Beside a switch, larger text needs the width of the icon. */
+const MAX_SWITCH_ICON_FONT_SCALE = 1.5;
 
 function RowIndicator({
   kind,
@@ -74,6 +77,9 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isIconVisible =
+    kind !== 'switch' || fontScale <= MAX_SWITCH_ICON_FONT_SCALE;
   const isButton = kind === 'action' || kind === 'link';
   const color = isDestructive ? 'danger' : 'text';
 
@@ -87,7 +93,7 @@ export function ListRow({
       style={styles.row}
     >
       {leading}
-      {Icon && (
+      {Icon && isIconVisible && (
         <View
           style={[styles.iconTile, isDestructive && styles.destructiveTile]}
         >

@@ -58,6 +58,8 @@ export function SegmentedControl<Value>({
                 variant="label"
                 color={isSelected ? 'onContrast' : 'textSecondary'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </AppText>

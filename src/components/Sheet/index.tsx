@@ -65,5 +65,9 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.sm },
   content: { padding: spacing.xs, paddingBottom: spacing.sm },
-  footer: { padding: spacing.md, paddingTop: spacing.sm },
+  footer: {
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg - spacing.xs,
+    paddingTop: spacing.sm,
+  },
 });
