@@ -58,6 +58,12 @@ async function loadOldEntries(page: Page): Promise<void> {
   });
 }
 
+async function pressInNewestEntry(page: Page, name: RegExp): Promise<void> {
+  await loadSampleBoards(page);
+  await findControl(page, 'History').click();
+  await page.getByRole('button', { name }).first().click();
+}
+
 function createScene(
   name: string,
   controlNames: (string | RegExp)[],
@@ -122,14 +128,16 @@ export const scenes: Scene[] = [
   {
     name: 'history-note-too-long',
     async prepare(page) {
-      await loadSampleBoards(page);
-      await pressControlsWithDelay(page, ['History', /^\w+, \d of 5\./]);
+      await pressInNewestEntry(page, /^\w+, \d of 5\./);
       await page
         .getByRole('textbox', { name: 'Note' })
         .fill('The bus was late and loud. '.repeat(20));
     },
   },
-  createScene('history-delete-entry', ['History', /^Delete \w+, \d of 5/]),
+  {
+    name: 'history-delete-entry',
+    prepare: page => pressInNewestEntry(page, /^Delete \w+, \d of 5/),
+  },
   createScene('history-delete-all', ['History', 'Delete all entries']),
   createScene('history-export', ['History', 'Export history']),
   createScene(

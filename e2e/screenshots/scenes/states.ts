@@ -4,6 +4,7 @@ import {
   controlPhone,
   loadSampleBoards,
   reloadPreview,
+  seedPreview,
 } from '../../support/previewPage';
 import type { Scene } from '../../support/scenes';
 
@@ -47,6 +48,14 @@ const queryScenes = Object.entries(SCREEN_BUTTONS).flatMap(
 
 export const scenes: Scene[] = [
   ...queryScenes,
+  {
+    name: 'state-home-error',
+    async prepare(page) {
+      await seedPreview(page, ({ createSampleChild }) => createSampleChild());
+      await failQueries(page);
+      await pressControls(page, /^Switch child/, 'Sam');
+    },
+  },
   {
     name: 'state-launch-error',
     async prepare(page) {
