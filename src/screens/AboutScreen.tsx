@@ -103,7 +103,7 @@ function Brand(): ReactNode {
     <View style={[styles.brand, isShort && styles.shortBrand]}>
       <BirdLogo size={88} />
       <View style={styles.brandTexts}>
-        <AppText variant="display" align={align} maxFontSizeMultiplier={1.4}>
+        <AppText variant="display" align={align}>
           {t('common.appName')}
         </AppText>
         <AppText align={align}>{t('about.tagline')}</AppText>

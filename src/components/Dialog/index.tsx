@@ -63,12 +63,7 @@ export function Dialog({
           </View>
         )}
         <View style={styles.texts}>
-          <AppText
-            role="heading"
-            variant="heading"
-            align="center"
-            maxFontSizeMultiplier={1.7}
-          >
+          <AppText role="heading" variant="heading" align="center">
             {title}
           </AppText>
           {message ? (

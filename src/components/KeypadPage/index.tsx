@@ -75,19 +75,14 @@ export function KeypadPage({
           {padlockSize !== null && (
             <Illustration imageKey="ui_lock" size={padlockSize} />
           )}
-          <AppText
-            role="heading"
-            variant="display"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText role="heading" variant="display" align="center">
             {title}
           </AppText>
           <AppText color="textSecondary" align="center">
             {instruction}
           </AppText>
           {words ? (
-            <AppText variant="title" align="center" maxFontSizeMultiplier={1.5}>
+            <AppText variant="title" align="center">
               {words}
             </AppText>
           ) : null}

@@ -39,7 +39,6 @@ export function StatusMessage({
         <AppText
           role="heading"
           variant={isShort ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.4}
           align="center"
         >
           {title}
