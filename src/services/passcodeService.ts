@@ -134,6 +134,8 @@ export function createPasscodeService({
       return 'rejected';
     }
     await saveOrRetainState(CLEARED_ATTEMPT_STATE);
+    // Empty files may fit where the database's journal does not.
+    await markers.resetCount();
     return 'accepted';
   }
 

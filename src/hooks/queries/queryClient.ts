@@ -28,7 +28,8 @@ export function createQueryClient(): QueryClient {
         staleTime: Infinity,
         gcTime: 0,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation with no observer restarts this timeout until it settles.
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
     mutationCache: new MutationCache({
       onSuccess: (_data, _variables, _result, { meta }) =>

@@ -102,7 +102,7 @@ export function createTimerReconciler(
     const scheduledTimers = await Promise.all(timers.map(scheduleNotification));
     stageChanges(timers, scheduledTimers);
     if (scheduledTimers.some(timer => !timers.includes(timer))) {
-      // A change of permission has moved a notification to another id.
+      // A changed `notificationId` leaves the previous id scheduled.
       await cancelUnusedNotifications(scheduledTimers);
     }
     await storage.flushStagedTimers();
