@@ -5,6 +5,7 @@ import {
   getStarterTemplate,
 } from '../src/assets/readyMadeBoards';
 import { filterByRole } from '../src/domain/boardTemplate';
+import { getAvatarImageId } from '../src/domain/avatars';
 import type {
   BoardType,
   BoardWithItems,
@@ -106,7 +107,7 @@ export async function createSampleBoards(
 export async function createSampleChild(services: Services): Promise<string> {
   const profileId = await services.profiles.saveProfile(null, {
     name: 'Sam',
-    imageId: null,
+    imageId: getAvatarImageId('panda'),
     isVoiceEnabled: true,
     isMotionReduced: false,
     isCountdownVisible: true,

@@ -18,6 +18,8 @@ export interface Layout {
   cardScale: number;
   isWide: boolean;
   isShort: boolean;
+  /** Wide and not short: a tablet or a Chromebook. */
+  isLarge: boolean;
 }
 
 export function useLayout(): Layout {
@@ -34,5 +36,6 @@ export function useLayout(): Layout {
     // A small phone on its side has no height to stack the columns in.
     isWide: width >= WIDE_LAYOUT_WIDTH || (isShort && width > height),
     isShort,
+    isLarge: width >= WIDE_LAYOUT_WIDTH && !isShort,
   };
 }

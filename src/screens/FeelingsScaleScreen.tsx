@@ -12,7 +12,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useScaleSelection } from '../hooks/useScaleSelection';
 import { useTapGuard } from '../hooks/useTapGuard';
 import { useVoice } from '../hooks/useVoice';
-import { spacing } from '../theme';
+import { getRowShare, spacing } from '../theme';
 import { getScaleLayout, SCALE_HEADING_WIDTH } from '../utils/feelingLayout';
 import { getFeelingOptions } from '../utils/feelingOptions';
 
@@ -56,7 +56,7 @@ export function FeelingsScaleScreen({
             >
               {t(`feelings.sentences.${field}`)}
             </AppText>
-            <View style={isShort && styles.fill}>
+            <View style={isShort && styles.sideOptions}>
               {field === 'size' ? (
                 <SizeMeter
                   store={store}
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   row: { gap: spacing.xs },
   shortRow: { alignItems: 'center', flexDirection: 'row' },
   sideHeading: { width: SCALE_HEADING_WIDTH },
-  fill: { flex: 1 },
+  sideOptions: getRowShare(1),
 });

@@ -24,7 +24,7 @@ export function ProfilesScreen({
   const { t } = useTranslation();
   const profiles = useProfiles();
   const currentProfileId = useCurrentProfile().id;
-  const { contentWidth, fontScale, isWide, isShort } = useLayout();
+  const { contentWidth, fontScale, isLarge } = useLayout();
   const fittingCardCount = Math.floor(
     Math.min(contentWidth, maxWidths.column) / (MIN_CARD_WIDTH * fontScale),
   );
@@ -32,7 +32,7 @@ export function ProfilesScreen({
     1,
     Math.min(profiles.length, fittingCardCount, MAX_COLUMN_COUNT),
   );
-  const avatarSize = isWide && !isShort ? 120 : 88;
+  const avatarSize = isLarge ? 120 : 88;
 
   return (
     <Screen

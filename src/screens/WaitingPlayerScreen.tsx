@@ -20,7 +20,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useServices } from '../hooks/useServices';
 import { useTimer } from '../hooks/useTimer';
 import { useVoice } from '../hooks/useVoice';
-import { spacing } from '../theme';
+import { getRowShare, spacing } from '../theme';
 import { getWaitingLayout } from '../utils/getWaitingLayout';
 
 export function WaitingPlayerScreen({
@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
   // Keeps the whole ring in view when the choices are taller and scroll.
   shortRow: { alignItems: 'flex-start' },
   ring: { alignItems: 'center' },
-  column: { flex: 1 },
+  column: getRowShare(1),
 });

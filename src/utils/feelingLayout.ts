@@ -1,6 +1,6 @@
 import type { Layout } from '../hooks/useLayout';
 import { CARD_GAP, spacing } from '../theme';
-import { clamp } from './clamp';
+import { clampToInteger } from './clampToInteger';
 import type { FeelingOptions } from './feelingOptions';
 
 export interface CardLayout {
@@ -48,7 +48,11 @@ const HEIGHTS = {
 
 function getColumnCount(width: number, { height, cardScale }: Layout): number {
   const maxColumnCount = width > height ? 6 : 3;
-  return clamp(width / (MIN_CARD_WIDTH * cardScale), 1, maxColumnCount);
+  return clampToInteger(
+    width / (MIN_CARD_WIDTH * cardScale),
+    1,
+    maxColumnCount,
+  );
 }
 
 function getPictureSize(
@@ -56,7 +60,7 @@ function getPictureSize(
   cardWidth: number,
   { cardScale }: Layout,
 ): number {
-  return clamp(
+  return clampToInteger(
     availableHeight,
     MIN_PICTURE_SIZE * cardScale,
     Math.min(cardWidth * PICTURE_WIDTH_RATIO, MAX_PICTURE_SIZE),
@@ -66,7 +70,7 @@ function getPictureSize(
 function getMeterLayout(width: number, height: number): MeterLayout {
   return {
     width,
-    height: clamp(height, MIN_METER_HEIGHT, MAX_METER_HEIGHT),
+    height: clampToInteger(height, MIN_METER_HEIGHT, MAX_METER_HEIGHT),
   };
 }
 
@@ -125,10 +129,10 @@ export function getScaleLayout(
   layout: Layout,
   options: FeelingOptions,
 ): ScaleLayout {
-  const { contentWidth, height, isShort, isWide } = layout;
+  const { contentWidth, height, isShort, isLarge } = layout;
   const width = isShort ? contentWidth - SCALE_HEADING_WIDTH : contentWidth;
   const columnCount = getColumnCount(width, layout);
-  const gap = isWide && !isShort ? CARD_GAP : spacing.sm;
+  const gap = isLarge ? CARD_GAP : spacing.sm;
   const feelingRowCount = Math.ceil(options.feeling.length / columnCount);
   const helperRowCount = Math.ceil(options.helper.length / columnCount);
   const cardRowCount = feelingRowCount + helperRowCount;

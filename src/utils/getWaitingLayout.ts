@@ -1,6 +1,6 @@
 import type { Layout } from '../hooks/useLayout';
 import { CARD_GAP, spacing } from '../theme';
-import { clamp } from './clamp';
+import { clampToInteger } from './clampToInteger';
 
 interface WaitingLayout {
   isSideBySide: boolean;
@@ -45,7 +45,7 @@ export function getWaitingLayout(
   const chromeHeight =
     HEADING_HEIGHT + rowCount * CARD_CHROME_HEIGHT + (rowCount - 1) * CARD_GAP;
   const maxChoicesHeight = isSideBySide ? freeHeight : freeHeight / 2;
-  const pictureSize = clamp(
+  const pictureSize = clampToInteger(
     Math.min(
       (columnWidth / columnCount - CARD_GAP) * PICTURE_WIDTH_RATIO,
       (maxChoicesHeight - chromeHeight) / rowCount,
@@ -58,7 +58,7 @@ export function getWaitingLayout(
   const ringHeight = isSideBySide
     ? freeHeight
     : freeHeight - choicesHeight - spacing.lg;
-  const ringSize = clamp(
+  const ringSize = clampToInteger(
     Math.min(ringHeight, columnWidth - spacing.lg),
     RING_SIZES.min,
     RING_SIZES.max,

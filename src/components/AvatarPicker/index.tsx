@@ -29,9 +29,8 @@ export function AvatarPicker({
 }: AvatarPickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWide, isShort } = useLayout();
-  const { cellWidth, avatarSize } =
-    GRIDS[isWide && !isShort ? 'large' : 'regular'];
+  const { isLarge } = useLayout();
+  const { cellWidth, avatarSize } = GRIDS[isLarge ? 'large' : 'regular'];
   return (
     <View
       role="radiogroup"

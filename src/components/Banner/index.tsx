@@ -85,8 +85,9 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
     gap: spacing.sm,
+    // With flexShrink instead, Yoga would ignore the flex basis of the only flexible child.
+    maxWidth: '100%',
   },
   message: { flex: 1, paddingVertical: 10 },
   action: {

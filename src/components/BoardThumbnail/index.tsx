@@ -35,7 +35,9 @@ export function BoardThumbnail({
     boxShadow: `inset 0px ${-pictureSize}px ${pictureSize}px ${-pictureSize / 4}px ${bottom}`,
   };
   return (
-    <View style={[styles.tile, tint, style]}>
+    <View style={[styles.tile, style]}>
+      {/* A view of its own, because iOS redraws an inset shadow above the children. */}
+      <View style={[StyleSheet.absoluteFill, tint]} />
       <Picture
         imageId={imageId ?? getStockImageId(TYPE_IMAGE_KEYS[type])}
         size={pictureSize}

@@ -24,11 +24,11 @@ export function BoardTypePicker({
 }: BoardTypePickerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { contentWidth, fontScale, isWide, isShort } = useLayout();
+  const { contentWidth, fontScale, isLarge } = useLayout();
   const columnCount =
     [4, 2].find(count => contentWidth / count >= MIN_TILE_WIDTH * fontScale) ??
     1;
-  const pictureSize = isWide && !isShort ? 72 : 44;
+  const pictureSize = isLarge ? 72 : 44;
   return (
     <View role="radiogroup" aria-label={t('newBoard.ownTitle')}>
       <Grid columnCount={columnCount}>

@@ -90,7 +90,7 @@ export function Button({
         color={colorName}
         align="center"
         maxFontSizeMultiplier={
-          size === 'compact' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
+          size === 'regular' ? MAX_FONT_SCALE : MAX_COMPACT_FONT_SCALE
         }
         style={styles.label}
       >

@@ -14,8 +14,8 @@ const PICTURE_SIZES = { regular: 68, large: 96 };
 /** Three overlapping picture cards: the artwork of an empty state. */
 export function CardFan({ imageKeys }: CardFanProps): ReactNode {
   const styles = useStyles();
-  const { isWide, isShort } = useLayout();
-  const size = PICTURE_SIZES[isWide && !isShort ? 'large' : 'regular'];
+  const { isLarge } = useLayout();
+  const size = PICTURE_SIZES[isLarge ? 'large' : 'regular'];
   const padding = {
     paddingHorizontal: size * 0.24,
     paddingVertical: size * 0.3,

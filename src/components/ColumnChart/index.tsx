@@ -37,9 +37,9 @@ export function ColumnChart({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale, isWide, isShort } = useLayout();
+  const { fontScale, isLarge } = useLayout();
   const hasRows = fontScale > MAX_COLUMN_FONT_SCALE;
-  const barHeight = BAR_HEIGHTS[isWide && !isShort ? 'tall' : 'regular'];
+  const barHeight = BAR_HEIGHTS[isLarge ? 'tall' : 'regular'];
   const counts = columns.map(column => column.count);
   const maxCount = Math.max(1, ...counts);
   const isDense = columns.length > MAX_LABELLED_COLUMN_COUNT;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { getRowShare, spacing } from '../../theme';
 
 interface ColumnsProps {
   first: ReactNode;
@@ -23,5 +23,5 @@ export function Columns({ first, second }: ColumnsProps): ReactNode {
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.lg },
-  column: { flex: 1 },
+  column: getRowShare(1),
 });

@@ -14,6 +14,7 @@ import type { ScheduleActions } from '../../hooks/useScheduleActions';
 import {
   CARD_GAP,
   createThemedStyles,
+  getRowShare,
   radii,
   spacing,
   touchTargets,
@@ -61,12 +62,11 @@ export function DonePanel({
 }: DonePanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWide, isShort } = useLayout();
+  const { isWide, isLarge } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   const scrollView = useRef<ScrollView>(null);
 
-  const isLarge = isWide && !isShort;
   const slotCount = getSlotCount(steps.length, remainingStepCount, isLarge);
   const placement = isWide
     ? [styles.column, { marginBottom: bottom + spacing.md }]
@@ -128,7 +128,11 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radii.xl,
   },
   strip: { flexShrink: 0 },
-  column: { borderRadius: radii.xl, flex: 2, marginRight: spacing.md },
+  column: {
+    borderRadius: radii.xl,
+    ...getRowShare(2),
+    marginRight: spacing.md,
+  },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

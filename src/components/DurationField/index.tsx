@@ -101,9 +101,9 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: touchTargets.adult,
     paddingHorizontal: 0,
   },
-  fivePerRow: { flexBasis: '17%' },
-  threePerRow: { flexBasis: '30%' },
-  onePerRow: { flexBasis: '100%' },
+  fivePerRow: { width: '17%' },
+  threePerRow: { width: '30%' },
+  onePerRow: { width: '100%' },
   stepper: {
     alignItems: 'center',
     backgroundColor: colors.surface,

@@ -14,9 +14,9 @@ const LARGE_CELL = { minWidth: 160, pictureSize: 128 };
 export function SharedCards({ boardId }: { boardId: string }): ReactNode {
   const { t } = useTranslation();
   const { data: content } = useBoard(boardId);
-  const { fontScale, isWide, isShort } = useLayout();
+  const { fontScale, isLarge } = useLayout();
   const columnWidth = useColumnWidth();
-  const cell = isWide && !isShort ? LARGE_CELL : COMPACT_CELL;
+  const cell = isLarge ? LARGE_CELL : COMPACT_CELL;
   const minCellWidth = Math.max(
     cell.minWidth,
     COMPACT_CELL.minWidth * fontScale,

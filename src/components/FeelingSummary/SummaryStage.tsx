@@ -40,9 +40,8 @@ export function SummaryStage({
 }: SummaryStageProps): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
-  const { contentWidth, height, isWide, isShort } = layout;
+  const { contentWidth, height, isWide, isLarge } = layout;
   const isRow = isWide && contentWidth > height;
-  const isLarge = isWide && !isShort;
   const diameter = Math.round(
     Math.min(
       contentWidth * (isRow ? 0.4 : 0.8),

@@ -16,7 +16,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useOnBackground } from '../../hooks/useOnBackground';
 import type { PlayVoice } from '../../hooks/useVoice';
 import type { SelectionStore } from '../../store/feelingSelectionStore';
-import { spacing } from '../../theme';
+import { getRowShare, spacing } from '../../theme';
 import { Button } from '../Button';
 import { FeelingSlots } from '../FeelingSlots';
 import { Picture } from '../Picture';
@@ -154,6 +154,6 @@ const styles = StyleSheet.create({
   },
   buttons: { gap: spacing.sm },
   buttonRow: { flexDirection: 'row' },
-  button: { flex: 3 },
-  wideButton: { flex: 7 },
+  button: getRowShare(3),
+  wideButton: getRowShare(7),
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { getRowShare, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 
@@ -27,12 +27,7 @@ export function FileCard({
     <Card style={[styles.card, isShort && styles.shortCard]}>
       {hasArtwork && artwork}
       <View style={[styles.texts, isShort && styles.shortTexts]}>
-        <AppText
-          role="heading"
-          variant="heading"
-          maxFontSizeMultiplier={1.7}
-          align={align}
-        >
+        <AppText role="heading" variant="heading" align={align}>
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" align={align}>
@@ -47,5 +42,5 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   shortCard: { flexDirection: 'row', paddingVertical: spacing.md },
   texts: { alignSelf: 'stretch', gap: spacing.sm, justifyContent: 'center' },
-  shortTexts: { flex: 1 },
+  shortTexts: getRowShare(1),
 });

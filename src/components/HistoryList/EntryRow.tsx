@@ -26,7 +26,7 @@ interface EntryRowProps {
 }
 
 /** Larger text takes the note icon's width, and puts the time on its own line. */
-const MAX_COMPACT_FONT_SCALE = 1.5;
+const MAX_INLINE_FONT_SCALE = 1.5;
 
 /** Pressing the entry opens its note. */
 export const EntryRow = memo(function EntryRowContent({
@@ -37,7 +37,7 @@ export const EntryRow = memo(function EntryRowContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
+  const isCompact = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   const { helperLabel, helperImageId, note } = entry;
   const title = formatEntryTitle(entry);
   const time = formatTime(entry.createdAt, uses24HourClock);

@@ -6,7 +6,12 @@ import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import type { Playback } from '../../services/audioService';
 import { showToast } from '../../store/toastStore';
-import { CARD_GAP, createThemedStyles, spacing } from '../../theme';
+import {
+  CARD_GAP,
+  createThemedStyles,
+  getRowShare,
+  spacing,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
@@ -27,9 +32,8 @@ export function ItemPreview({
   const { t } = useTranslation();
   const styles = useStyles();
   const { audio } = useServices();
-  const { isWide, isShort } = useLayout();
+  const { isLarge } = useLayout();
   const playback = useRef<Playback>(null);
-  const isLarge = isWide && !isShort;
   const pictureSize = isLarge ? 220 : 96;
   const hasAudio = audioId !== null;
   const isBlank = label.trim() === '' && imageId === null;
@@ -79,7 +83,7 @@ const useStyles = createThemedStyles(colors => ({
   card: { alignItems: 'center', gap: spacing.md },
   compactCard: { flexDirection: 'row', gap: CARD_GAP, padding: CARD_GAP },
   largeCard: { paddingVertical: spacing.lg },
-  compactLabel: { flex: 1, minWidth: 0 },
+  compactLabel: { ...getRowShare(1), minWidth: 0 },
   largeLabel: { alignSelf: 'stretch' },
   playButton: { backgroundColor: colors.accent },
   disabledPlayButton: { backgroundColor: colors.track },

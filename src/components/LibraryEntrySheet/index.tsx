@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { isOwnEntry, type LibraryEntry } from '../../domain/libraryRows';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
-import { spacing } from '../../theme';
+import { getRowShare, spacing } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { ListRow } from '../ListRow';
 import { Picture } from '../Picture';
@@ -42,7 +42,7 @@ export function LibraryEntrySheet({
           tile="always"
           style={isShort ? styles.leadingPicture : styles.picture}
         />
-        <View style={isShort && styles.fill}>
+        <View style={isShort && styles.column}>
           {entry.audioId !== null && (
             <ListRow
               icon={Volume2}
@@ -73,14 +73,14 @@ export function LibraryEntrySheet({
             />
           )}
         </View>
-      </View>{' '}
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  fill: { flex: 1 },
+  column: getRowShare(1),
   leadingPicture: { marginLeft: spacing.md, marginTop: spacing.sm },
   picture: { alignSelf: 'center', marginBottom: spacing.sm },
 });

@@ -26,9 +26,9 @@ export const CategoryFilter = memo(function CategoryFilterContent({
   onChange,
 }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { isWide, isShort } = useLayout();
+  const { isLarge } = useLayout();
   // A mouse cannot scroll sideways, so the chips wrap where there is room.
-  const isWrapped = isWide && !isShort;
+  const isWrapped = isLarge;
   const scrollView = useRef<ScrollView>(null);
   const initialFilter = useRef(filter);
   const filters: LibraryFilter[] = [

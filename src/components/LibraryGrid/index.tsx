@@ -11,7 +11,7 @@ import {
 import { useLibraryItems } from '../../hooks/queries/libraryQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
-import { CARD_GAP, spacing } from '../../theme';
+import { CARD_GAP, getRowShare, spacing } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
@@ -50,7 +50,7 @@ export function LibraryGrid({
   onCreate,
 }: LibraryGridProps): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth, height, fontScale, isWide, isShort } = useLayout();
+  const { contentWidth, height, fontScale, isShort, isLarge } = useLayout();
   const paddingBottom = useBottomInset();
   const { data: ownItems, isError, refetch } = useLibraryItems();
   const [filter, setFilter] = useState(initialFilter);
@@ -58,7 +58,7 @@ export function LibraryGrid({
   const searchText = useDeferredValue(typedText);
 
   const minCardWidth =
-    MIN_CARD_WIDTHS[isWide && !isShort ? 'wide' : 'narrow'] *
+    MIN_CARD_WIDTHS[isLarge ? 'wide' : 'narrow'] *
     Math.max(1, fontScale * 0.85);
   const columnCount = Math.max(
     1,
@@ -191,8 +191,8 @@ const styles = StyleSheet.create({
   stacked: { gap: spacing.xs, paddingBottom: spacing.xs },
   sideBySide: { flexDirection: 'row' },
   search: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  shortSearch: { flex: 1 },
-  shortFilter: { flex: 1.3, marginLeft: -spacing.md },
+  shortSearch: getRowShare(1),
+  shortFilter: { ...getRowShare(1.3), marginLeft: -spacing.md },
   // Keeps the pictures of a row level, whatever the line count of their labels.
   card: { justifyContent: 'flex-start', paddingTop: CARD_GAP },
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },

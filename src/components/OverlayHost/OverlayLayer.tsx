@@ -13,6 +13,7 @@ const TOP_LAYER_PROPS = { nativeID: 'top-overlay' };
 const COVERED_LAYER_PROPS = {
   nativeID: 'covered-overlay',
   'aria-hidden': true,
+  // The browser preview's counterpart of the listener. The phone ignores it.
   inert: true,
 };
 

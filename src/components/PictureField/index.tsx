@@ -13,7 +13,13 @@ import { getStockImageId } from '../../domain/stockIds';
 import { CAPTURE_MUTATION_KEY } from '../../hooks/queries/queryKeys';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useServices } from '../../hooks/useServices';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  getRowShare,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { PermissionBanner } from '../PermissionBanner';
@@ -126,6 +132,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     paddingVertical: 12,
   },
-  rowSource: { flex: 1, gap: spacing.xs },
+  rowSource: { ...getRowShare(1), gap: spacing.xs },
   stackedSource: { flexDirection: 'row', gap: spacing.sm },
 }));

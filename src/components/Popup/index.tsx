@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
@@ -19,6 +19,11 @@ interface PopupProps {
 export function Popup({ placement, onClose, children }: PopupProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(
+    maxWidths.dialog * Math.max(fontScale, 1),
+    maxWidths.column,
+  );
   const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
   return (
     <Overlay onClose={onClose}>
@@ -30,7 +35,7 @@ export function Popup({ placement, onClose, children }: PopupProps): ReactNode {
       />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.fill, styles.frame, styles[placement], safeArea]}>
-          <View style={styles.card}>{children}</View>
+          <View style={[styles.card, { maxWidth }]}>{children}</View>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -47,7 +52,6 @@ const useStyles = createThemedStyles(colors => ({
     ...getCardStyle(colors),
     boxShadow: colors.floatingShadow,
     flexShrink: 1,
-    maxWidth: maxWidths.dialog,
     width: '100%',
   },
 }));

@@ -11,7 +11,7 @@ import {
   PRINT_COLORS,
   type PrintDocument,
 } from '../../services/print/printDocument';
-import { radii } from '../../theme';
+import { getRowShare, radii } from '../../theme';
 import { Picture } from '../Picture';
 import { PaperText } from './PaperText';
 
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 14, paddingHorizontal: 14 },
   cards: { gap: 4, padding: 6 },
   reversed: { flexDirection: 'row-reverse' },
-  stripText: { flex: 1 },
+  stripText: getRowShare(1),
   cardText: { alignSelf: 'stretch' },
   number: {
     borderColor: PRINT_COLORS.accent,

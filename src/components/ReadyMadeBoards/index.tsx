@@ -9,6 +9,7 @@ import {
   CARD_GAP,
   createThemedStyles,
   getCardStyle,
+  getRowShare,
   spacing,
 } from '../../theme';
 import { AppText } from '../AppText';
@@ -88,7 +89,7 @@ const useStyles = createThemedStyles(colors => ({
   tile: { ...getCardStyle(colors), flexGrow: 1, padding: spacing.xs },
   listTile: { flexDirection: 'row', gap: CARD_GAP },
   thumbnail: { padding: 12 },
-  listName: { flex: 1, justifyContent: 'center' },
+  listName: { ...getRowShare(1), justifyContent: 'center' },
   name: {
     flexGrow: 1,
     justifyContent: 'center',

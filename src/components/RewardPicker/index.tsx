@@ -7,6 +7,7 @@ import type { BoardItem } from '../../domain/types';
 import { type Layout, useLayout } from '../../hooks/useLayout';
 import type { PlayVoice } from '../../hooks/useVoice';
 import { maxWidths, spacing, typography } from '../../theme';
+import { clampToInteger } from '../../utils/clampToInteger';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Grid } from '../Grid';
@@ -36,9 +37,7 @@ function getPictureSize(
     (height - (isShort ? CHROME_HEIGHTS.short : tallChromeHeight)) / rowCount;
   const size =
     rowHeight - CARD_PADDING_HEIGHT - typography.label.lineHeight * fontScale;
-  return Math.round(
-    Math.min(Math.max(size, MIN_PICTURE_SIZE), MAX_PICTURE_SIZE),
-  );
+  return clampToInteger(size, MIN_PICTURE_SIZE, MAX_PICTURE_SIZE);
 }
 
 /** Comes before the first step of a schedule that offers several rewards. */
@@ -50,10 +49,9 @@ export function RewardPicker({
 }: RewardPickerProps): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
-  const { contentWidth, height, isWide, isShort } = layout;
+  const { contentWidth, height, isWide, isLarge } = layout;
   const [selectedReward, setSelectedReward] = useState<BoardItem | null>(null);
   const isRow = isWide && contentWidth > height;
-  const isLarge = isWide && !isShort;
   const pictureSize = getPictureSize(layout, isRow ? 1 : rewards.length);
 
   useEffect(

@@ -6,7 +6,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
-import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
+import {
+  createThemedStyles,
+  getRowShare,
+  radii,
+  spacing,
+  touchTargets,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
@@ -79,7 +85,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
   },
   row: { flexDirection: 'row' },
-  rowTarget: { flex: 1 },
+  rowTarget: getRowShare(1),
   target: {
     borderRadius: radii.md,
     justifyContent: 'center',

@@ -11,6 +11,7 @@ import {
   CARD_GAP,
   createThemedStyles,
   getCardStyle,
+  getRowShare,
   radii,
   spacing,
   touchTargets,
@@ -120,7 +121,7 @@ export function SortableRow({
         ]}
       >
         {leading}
-        <View style={[styles.texts, !isStacked && styles.fill]}>
+        <View style={[styles.texts, !isStacked && styles.rowTexts]}>
           <AppText variant="label">{title}</AppText>
           <View style={styles.details}>
             {details.map(({ text, icon: Icon }) => (
@@ -171,7 +172,7 @@ const useStyles = createThemedStyles(colors => ({
   stacked: { gap: spacing.xs, paddingTop: CARD_GAP },
   contentWithoutHandle: { paddingLeft: spacing.sm },
   texts: { gap: 2 },
-  fill: { flex: 1 },
+  rowTexts: getRowShare(1),
   details: { columnGap: CARD_GAP, flexDirection: 'row', flexWrap: 'wrap' },
   detail: {
     alignItems: 'center',

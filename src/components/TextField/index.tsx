@@ -114,6 +114,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.sm,
   },
   multiline: {
+    lineHeight: typography.body.lineHeight,
     maxHeight: 160,
     minHeight: 96,
     paddingVertical: spacing.md,

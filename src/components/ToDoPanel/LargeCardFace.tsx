@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { BoardItem } from '../../domain/types';
 import { useCurrentProfile } from '../../hooks/queries/profileQueries';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  getRowShare,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
 import { StaticIcon } from '../StaticIcon';
@@ -100,7 +106,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: CURRENT_FINISH_BUTTON_SIZE + spacing.lg,
     paddingTop: 10,
   },
-  rowLabel: { flex: 1, paddingTop: spacing.xl },
+  rowLabel: { ...getRowShare(1), paddingTop: spacing.xl },
   picture: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
   tag: {
     backgroundColor: colors.surfaceMuted,

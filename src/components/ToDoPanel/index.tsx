@@ -9,6 +9,7 @@ import {
   CARD_GAP,
   createThemedStyles,
   getCardStyle,
+  getRowShare,
   radii,
   spacing,
 } from '../../theme';
@@ -130,7 +131,7 @@ export function ToDoPanel({
             <StepRow
               key={step.id}
               step={step}
-              pictureSize={layout.isWide && !layout.isShort ? 80 : 60}
+              pictureSize={layout.isLarge ? 80 : 60}
               actions={actions}
             />
           ))}
@@ -155,6 +156,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   row: { flexDirection: 'row' },
   grow: { flexGrow: 1 },
-  half: { flexBasis: 0 },
+  half: getRowShare(1),
   thenCard: { ...getCardStyle(colors), borderRadius: radii.xl },
 }));

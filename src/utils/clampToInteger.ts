@@ -1,4 +1,8 @@
 /** `value` within the range, rounded down. `minimum` wins over a lower `maximum`. */
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampToInteger(
+  value: number,
+  minimum: number,
+  maximum: number,
+): number {
   return Math.floor(Math.max(minimum, Math.min(value, maximum)));
 }
