@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -54,19 +54,20 @@ function getValueName(value: FeelingCard | SizeOption): string {
   return 'size' in value ? formatSize(value) : getSpokenLabel(value);
 }
 
-function Slot({
-  store,
-  field,
-  isActive,
-}: {
-  store: SelectionStore;
+interface SlotProps {
   field: SelectionField;
+  value: FeelingCard | SizeOption | null;
   isActive: boolean;
-}): ReactNode {
+}
+
+const Slot = memo(function SlotContent({
+  field,
+  value,
+  isActive,
+}: SlotProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isShort } = useLayout();
-  const value = useStore(store, selection => selection[field]);
   const text = value?.label ?? t(`feelings.slots.${field}`);
 
   return (
@@ -105,6 +106,15 @@ function Slot({
       )}
     </View>
   );
+});
+
+/** The tapped card answers first; its copy here may follow a frame later. */
+function DeferredSlot({
+  store,
+  ...slotProps
+}: Omit<SlotProps, 'value'> & { store: SelectionStore }): ReactNode {
+  const value = useStore(store, selection => selection[slotProps.field]);
+  return <Slot value={useDeferredValue(value)} {...slotProps} />;
 }
 
 /** What the child has picked so far: above `children`, or beside them in a short window. */
@@ -120,7 +130,7 @@ export function FeelingSlots({
     <View style={[styles.fill, isShort && styles.sideBySide]}>
       <View style={isShort ? styles.column : styles.row}>
         {fields.map(field => (
-          <Slot
+          <DeferredSlot
             key={field}
             store={store}
             field={field}

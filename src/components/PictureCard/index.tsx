@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import {
   createThemedStyles,
@@ -47,6 +47,8 @@ export const PictureCard = memo(function PictureCardContent({
   style,
 }: PictureCardProps): ReactNode {
   const styles = useStyles();
+  // The highlight answers the tap; the badge's SVG may follow a frame later.
+  const hasBadge = useDeferredValue(isSelected);
   return (
     <Touchable
       role={role}
@@ -66,7 +68,7 @@ export const PictureCard = memo(function PictureCardContent({
           {label}
         </AppText>
       )}
-      {isSelected && <Badge icon={Check} />}
+      {hasBadge && <Badge icon={Check} />}
     </Touchable>
   );
 });

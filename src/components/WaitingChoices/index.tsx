@@ -1,67 +1,21 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { BoardItem } from '../../domain/types';
-import { useTimerMutation } from '../../hooks/queries/timerQueries';
-import { useChosenItemId } from '../../hooks/useTimer';
-import { useVoice } from '../../hooks/useVoice';
 import { spacing } from '../../theme';
-import { runAfterRender } from '../../utils/runAfterRender';
 import { AppText } from '../AppText';
-import { Grid } from '../Grid';
-import { ChoiceCard } from './ChoiceCard';
+import { ChoiceGrid, type ChoiceGridProps } from './ChoiceGrid';
 
-interface WaitingChoicesProps {
-  boardId: string;
-  choices: BoardItem[];
-  columnCount: number;
-  pictureSize: number;
-}
-
-/** What the child may do while waiting. The picked card stays highlighted. */
-export function WaitingChoices({
-  boardId,
-  choices,
-  columnCount,
-  pictureSize,
-}: WaitingChoicesProps): ReactNode {
+/** What the child may do while waiting. */
+export function WaitingChoices(gridProps: ChoiceGridProps): ReactNode {
   const { t } = useTranslation();
-  const playVoice = useVoice();
-  const chosenItemId = useChosenItemId(boardId);
-  const { mutate } = useTimerMutation();
-  // Highlights the card at once, while the choice is being saved.
-  const [pendingItemId, setPendingItemId] = useState<string | null>(null);
-
-  const chooseItem = useCallback(
-    ({ id, audioId }: BoardItem) => {
-      setPendingItemId(id);
-      runAfterRender(() => {
-        playVoice(audioId);
-        mutate(timers => timers.chooseItem(boardId, id), {
-          onSettled: () => setPendingItemId(null),
-        });
-      });
-    },
-    [boardId, mutate, playVoice],
-  );
-
+  const title = t('waiting.choicesTitle');
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="heading">
-        {t('waiting.choicesTitle')}
+        {title}
       </AppText>
-      <View role="radiogroup" aria-label={t('waiting.choicesTitle')}>
-        <Grid columnCount={columnCount}>
-          {choices.map(choice => (
-            <ChoiceCard
-              key={choice.id}
-              choice={choice}
-              pictureSize={pictureSize}
-              isSelected={choice.id === (pendingItemId ?? chosenItemId)}
-              onChoose={chooseItem}
-            />
-          ))}
-        </Grid>
+      <View role="radiogroup" aria-label={title}>
+        <ChoiceGrid {...gridProps} />
       </View>
     </View>
   );
