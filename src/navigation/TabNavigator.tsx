@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Deferred } from '../components/Deferred';
 import { TabBarSpaceContext } from '../hooks/useBottomInset';
 import { useLayout } from '../hooks/useLayout';
 import { useIsLocked } from '../hooks/useLock';
@@ -17,7 +18,11 @@ import type { TabRoutes } from './routes';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
-  return <FloatingTabBar {...props} />;
+  return (
+    <Deferred>
+      <FloatingTabBar {...props} />
+    </Deferred>
+  );
 }
 
 export function TabNavigator(): ReactNode {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { BoardGrid } from '../components/BoardGrid';
 import { BoardMenu } from '../components/BoardMenu';
+import { Deferred } from '../components/Deferred';
 import { EmptyHome } from '../components/EmptyHome';
 import { HomeAppBar } from '../components/HomeAppBar';
 import { LoadError } from '../components/LoadError';
@@ -71,13 +72,17 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen header={<HomeAppBar />}>
-      <PendingResetNotice />
+      <Deferred>
+        <PendingResetNotice />
+      </Deferred>
       {renderContent()}
-      <BoardMenu
-        board={menuBoard}
-        canReorder={(boards?.length ?? 0) > 1}
-        onClose={() => setMenuBoard(null)}
-      />
+      <Deferred>
+        <BoardMenu
+          board={menuBoard}
+          canReorder={(boards?.length ?? 0) > 1}
+          onClose={() => setMenuBoard(null)}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { BoardThumbnail } from '../BoardThumbnail';
 import { BoardTypeIcon } from '../BoardTypeIcon';
+import { Deferred } from '../Deferred';
 import { IconButton } from '../IconButton';
 import { BoardButton } from './BoardButton';
 
@@ -49,20 +50,24 @@ export const BoardCard = memo(function BoardCardContent({
           pictureSize={Math.round(tileHeight * PICTURE_RATIO)}
           style={{ height: tileHeight }}
         />
-        <BoardTypeIcon type={board.type} style={styles.typeIcon} />
+        <Deferred>
+          <BoardTypeIcon type={board.type} style={styles.typeIcon} />
+        </Deferred>
         <AppText variant="label" numberOfLines={3} style={styles.name}>
           {board.name}
         </AppText>
       </BoardButton>
       {!isLocked && (
-        <IconButton
-          variant="plain"
-          color="onTile"
-          label={t('common.optionsFor', { name: board.name })}
-          icon={Ellipsis}
-          onPress={() => onShowMenu(board)}
-          style={styles.menuButton}
-        />
+        <Deferred>
+          <IconButton
+            variant="plain"
+            color="onTile"
+            label={t('common.optionsFor', { name: board.name })}
+            icon={Ellipsis}
+            onPress={() => onShowMenu(board)}
+            style={styles.menuButton}
+          />
+        </Deferred>
       )}
     </View>
   );
