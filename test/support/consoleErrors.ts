@@ -3,9 +3,9 @@ import { format } from 'node:util';
 /** The fakes emit events outside React's `act`, as native modules do. */
 const ACT_WARNING_PATTERN = /not wrapped in act|not configured to support act/;
 
-/** react-native-draggable-flatlist causes both on each import. */
+/** react-native-draggable-flatlist causes all three. */
 const LIBRARY_WARNING_PATTERN =
-  /Dependencies should only be used on the web|outdated JSX transform/;
+  /Dependencies should only be used on the web|outdated JSX transform|InteractionManager has been deprecated/;
 
 const printWarning = console.warn;
 

@@ -17,6 +17,7 @@ export function EmptySlots({ slotCount, isLarge }: EmptySlotsProps): ReactNode {
   return Array.from({ length: slotCount }, (_slot, index) => (
     <View
       key={index}
+      testID="empty-slot"
       style={[
         styles.slot,
         isLarge ? LARGE_CARD : SMALL_CARD,
