@@ -10,12 +10,16 @@ export function createBlob(bytes: Uint8Array, type?: string): Blob {
 export async function chooseFile(): Promise<NamedFile | null> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
+    hidden: true,
   });
+  // A detached input can be garbage-collected while its chooser is open.
+  document.body.append(input);
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
     input.addEventListener('cancel', resolve);
     input.click();
   });
+  input.remove();
   const file = input.files?.[0];
   return file === undefined
     ? null
