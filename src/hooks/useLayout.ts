@@ -20,22 +20,28 @@ export interface Layout {
   isShort: boolean;
   /** Wide and not short: a tablet or a Chromebook. */
   isLarge: boolean;
+  /** Wide, and wider than tall: a player's parts go side by side. */
+  isWideLandscape: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isShort = height < SHORT_LAYOUT_HEIGHT;
+  const contentWidth =
+    Math.min(width - insets.left - insets.right, maxWidths.page) -
+    2 * spacing.md;
+  const safeHeight = height - insets.top - insets.bottom;
+  // A small phone on its side has no height to stack the columns in.
+  const isWide = width >= WIDE_LAYOUT_WIDTH || (isShort && width > height);
   return {
-    contentWidth:
-      Math.min(width - insets.left - insets.right, maxWidths.page) -
-      2 * spacing.md,
-    height: height - insets.top - insets.bottom,
+    contentWidth,
+    height: safeHeight,
     fontScale,
     cardScale: Math.min(fontScale, MAX_CARD_SCALE),
-    // A small phone on its side has no height to stack the columns in.
-    isWide: width >= WIDE_LAYOUT_WIDTH || (isShort && width > height),
+    isWide,
     isShort,
-    isLarge: width >= WIDE_LAYOUT_WIDTH && !isShort,
+    isLarge: isWide && !isShort,
+    isWideLandscape: isWide && contentWidth > safeHeight,
   };
 }

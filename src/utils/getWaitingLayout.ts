@@ -31,10 +31,15 @@ function getColumnCount(
 
 /** Sizes the ring and the choices so that both fit the window without scrolling. */
 export function getWaitingLayout(
-  { contentWidth, height, cardScale, isWide, isShort }: Layout,
+  {
+    contentWidth,
+    height,
+    cardScale,
+    isShort,
+    isWideLandscape: isSideBySide,
+  }: Layout,
   choiceCount: number,
 ): WaitingLayout {
-  const isSideBySide = isWide && contentWidth > height;
   const freeHeight = height - (isShort ? SHORT_FRAME_HEIGHT : FRAME_HEIGHT);
   const columnWidth = isSideBySide
     ? (contentWidth - spacing.lg) / 2

@@ -40,8 +40,7 @@ export function SummaryStage({
 }: SummaryStageProps): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
-  const { contentWidth, height, isWide, isLarge } = layout;
-  const isRow = isWide && contentWidth > height;
+  const { contentWidth, isLarge, isWideLandscape: isRow } = layout;
   const diameter = Math.round(
     Math.min(
       contentWidth * (isRow ? 0.4 : 0.8),

@@ -49,9 +49,8 @@ export function RewardPicker({
 }: RewardPickerProps): ReactNode {
   const { t } = useTranslation();
   const layout = useLayout();
-  const { contentWidth, height, isWide, isLarge } = layout;
+  const { isLarge, isWideLandscape: isRow } = layout;
   const [selectedReward, setSelectedReward] = useState<BoardItem | null>(null);
-  const isRow = isWide && contentWidth > height;
   const pictureSize = getPictureSize(layout, isRow ? 1 : rewards.length);
 
   useEffect(

@@ -71,10 +71,7 @@ export function ToDoPanel({
   // After the last step, "Then" is the reward.
   const thenItem =
     visibleStepCount === 2 ? (nextSteps[0] ?? reward) : undefined;
-  const isSideBySide =
-    thenItem !== undefined &&
-    layout.isWide &&
-    layout.contentWidth > layout.height;
+  const isSideBySide = thenItem !== undefined && layout.isWideLandscape;
   const largeCardStyle =
     visibleStepCount === null
       ? undefined
