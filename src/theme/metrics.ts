@@ -25,6 +25,9 @@ export const maxWidths = { dialog: 420, column: 640, page: 1200 } as const;
 
 export const MAX_FONT_SCALE = 2;
 
+/** The steps of enlarged text: a layout changes above one, or a text stops growing at one. */
+export const fontScales = { sm: 1.15, md: 1.3, lg: 1.5 } as const;
+
 /** The most that a picture card grows with the text size, so that its label never outgrows its picture. */
 export const MAX_CARD_SCALE = 1.4;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing, touchTargets } from '../../theme';
+import { fontScales, spacing, touchTargets } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
@@ -47,7 +47,7 @@ export function AppBar({
           variant={onBack ? 'heading' : 'title'}
           align={onBack && 'center'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
           style={styles.title}
         >
           {title}

@@ -10,13 +10,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ArchiveSummary } from '../../domain/archive/summary';
 import { useLayout } from '../../hooks/useLayout';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  fontScales,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Grid } from '../Grid';
 import { Section } from '../Section';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 /** Counts what an archive holds. Kinds of which it holds none are left out. */
 export function ArchiveContents({
@@ -45,7 +49,7 @@ export function ArchiveContents({
   return (
     <Section title={t('share.contents')}>
       <Card>
-        <Grid columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}>
+        <Grid columnCount={fontScale > fontScales.md ? 1 : 2}>
           {counts.map(
             ([key, Icon, count]) =>
               count > 0 && (

@@ -7,7 +7,7 @@ import type { RecordingProgress } from '../../adapters/audioRecorder';
 import { MAX_RECORDING_MS } from '../../domain/limits';
 import { useLayout } from '../../hooks/useLayout';
 import type { RecordingControls } from '../../services/captureService';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, fontScales, radii, spacing } from '../../theme';
 import { formatCountdown } from '../../utils/formatDuration';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -23,8 +23,6 @@ interface RecordingDialogProps {
 const BAR_SCALES = [0.3, 0.5, 0.8, 0.6, 0.9, 1, 0.9, 0.6, 0.8, 0.5, 0.3];
 const METER_HEIGHT = 48;
 const BAR_WIDTH = 6;
-/** In a short window, a larger hint would push the meter out of view. */
-const MAX_SHORT_HINT_FONT_SCALE = 1.3;
 
 /** Modal, so that the item cannot be saved or left with the microphone on. */
 export function RecordingDialog({
@@ -42,7 +40,8 @@ export function RecordingDialog({
       icon={Mic}
       title={t('capture.recording')}
       message={
-        isShort && fontScale > MAX_SHORT_HINT_FONT_SCALE
+        // In a short window, a larger hint would push the meter out of view.
+        isShort && fontScale > fontScales.md
           ? undefined
           : t('capture.recordingHint')
       }
@@ -83,7 +82,11 @@ export function RecordingDialog({
             />
           ))}
         </View>
-        <AppText variant="heading" maxFontSizeMultiplier={1.5} align="center">
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={fontScales.lg}
+          align="center"
+        >
           {t('capture.elapsed', {
             elapsed,
             limit: formatCountdown(MAX_RECORDING_MS / 1000),

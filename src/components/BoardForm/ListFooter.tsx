@@ -12,7 +12,13 @@ import {
   type ListRole,
 } from '../../domain/boardDraft';
 import { useOpenBoardItemEditor } from '../../hooks/useOpenBoardItemEditor';
-import { CARD_GAP, createThemedStyles, radii, spacing } from '../../theme';
+import {
+  CARD_GAP,
+  createThemedStyles,
+  fontScales,
+  radii,
+  spacing,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { BoardThumbnail } from '../BoardThumbnail';
@@ -23,9 +29,6 @@ interface ListFooterProps {
   values: BoardValues;
   role: ListRole;
 }
-
-/** Larger text needs the whole width of the empty state. */
-const MAX_THUMBNAIL_FONT_SCALE = 1.5;
 
 /** The buttons that add to a list, or the reason why it takes no more. */
 export function ListFooter({ values, role }: ListFooterProps): ReactNode {
@@ -49,7 +52,8 @@ export function ListFooter({ values, role }: ListFooterProps): ReactNode {
     <View style={styles.footer}>
       {values.items[role].length === 0 && (
         <View style={styles.empty}>
-          {fontScale <= MAX_THUMBNAIL_FONT_SCALE && (
+          {/* Larger text needs the whole width of the empty state. */}
+          {fontScale <= fontScales.lg && (
             <BoardThumbnail
               type={values.options.type}
               imageId={null}

@@ -19,6 +19,7 @@ import { useOpenBoardEditor } from '../../hooks/useOpenBoardEditor';
 import { useUnlockedState } from '../../hooks/useUnlockedState';
 import { requestConfirmation } from '../../store/confirmationStore';
 import { showToast } from '../../store/toastStore';
+import { fontScales } from '../../theme';
 import { ActionSheet } from '../ActionSheet';
 import { CopyTargetSheet } from './CopyTargetSheet';
 
@@ -28,9 +29,6 @@ interface BoardMenuProps {
   canReorder: boolean;
   onClose(): void;
 }
-
-/** In a short window, two columns show every action without scrolling. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 /** A board's edit menu on Home, and the steps that follow from it. */
 export function BoardMenu({
@@ -88,7 +86,8 @@ export function BoardMenu({
   return (
     <ActionSheet
       title={board.name}
-      columnCount={isShort && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? 2 : 1}
+      // In a short window, two columns show every action without scrolling.
+      columnCount={isShort && fontScale <= fontScales.sm ? 2 : 1}
       onClose={onClose}
       actions={[
         {

@@ -8,6 +8,7 @@ import {
 import {
   type ColorName,
   createThemedStyles,
+  fontScales,
   MAX_FONT_SCALE,
   radii,
   spacing,
@@ -35,7 +36,7 @@ interface ButtonProps {
 }
 
 /** A compact button shares its row with a title or another button. */
-export const MAX_COMPACT_FONT_SCALE = 1.5;
+export const MAX_COMPACT_FONT_SCALE = fontScales.lg;
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   accent: 'onAccent',

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  fontScales,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { CountBar } from '../CountBar';
 
@@ -26,8 +32,6 @@ const COUNT_HEIGHT = 22;
 const AXIS_TEXT_WIDTH = 76;
 /** With more columns, only every seventh is labelled and only the highest shows its count. */
 const MAX_LABELLED_COLUMN_COUNT = 7;
-/** Larger text does not fit under columns, so the chart becomes rows. */
-const MAX_COLUMN_FONT_SCALE = 1.15;
 
 export function ColumnChart({
   title,
@@ -38,7 +42,8 @@ export function ColumnChart({
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale, isLarge } = useLayout();
-  const hasRows = fontScale > MAX_COLUMN_FONT_SCALE;
+  // Larger text does not fit under columns, so the chart becomes rows.
+  const hasRows = fontScale > fontScales.sm;
   const barHeight = BAR_HEIGHTS[isLarge ? 'tall' : 'regular'];
   const counts = columns.map(column => column.count);
   const maxCount = Math.max(1, ...counts);

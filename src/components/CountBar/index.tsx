@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, fontScales, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
 interface CountBarProps {
@@ -15,8 +15,6 @@ interface CountBarProps {
 
 /** The width of two digits, so that the bars of a chart end together. */
 const COUNT_WIDTH = 22;
-/** With larger text the detail always sits under the label, so that all rows match. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 /** One row of a horizontal bar chart. Its parent provides the text alternative. */
 export function CountBar({
@@ -28,7 +26,8 @@ export function CountBar({
 }: CountBarProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
+  // With larger text the detail always sits under the label, so that all rows match.
+  const isInline = fontScale <= fontScales.md;
   return (
     <View style={styles.row}>
       {leading}

@@ -5,6 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import {
   CARD_GAP,
   createThemedStyles,
+  fontScales,
   radii,
   spacing,
   useTheme,
@@ -24,9 +25,6 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** Larger text needs the height of the icon. */
-const MAX_ICON_FONT_SCALE = 1.5;
-
 export function Dialog({
   icon: Icon,
   title,
@@ -39,7 +37,8 @@ export function Dialog({
   const styles = useStyles();
   const { colors } = useTheme();
   const { isShort, fontScale } = useLayout();
-  const hasIcon = !isShort && fontScale <= MAX_ICON_FONT_SCALE;
+  // Larger text needs the height of the icon.
+  const hasIcon = !isShort && fontScale <= fontScales.lg;
   return (
     <Popup placement="center" onClose={onClose}>
       <ScrollView

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoardItem } from '../../domain/types';
 import type { ScheduleActions } from '../../hooks/useScheduleActions';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, fontScales, radii, spacing } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -44,7 +44,7 @@ export const DoneCard = memo(function DoneCardContent({
           variant={isLarge ? 'label' : 'captionStrong'}
           align="center"
           numberOfLines={isLarge ? undefined : 1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
           style={[styles.label, step.isSkipped && styles.struck]}
         >
           {step.label}

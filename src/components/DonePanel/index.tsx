@@ -14,6 +14,7 @@ import type { ScheduleActions } from '../../hooks/useScheduleActions';
 import {
   CARD_GAP,
   createThemedStyles,
+  fontScales,
   getRowShare,
   radii,
   spacing,
@@ -78,7 +79,7 @@ export function DonePanel({
           role="heading"
           variant="heading"
           color="successText"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
         >
           {t('schedule.allDone')}
         </AppText>

@@ -12,7 +12,13 @@ import {
   MAX_DURATION_SECONDS,
   MIN_DURATION_SECONDS,
 } from '../../domain/limits';
-import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
+import {
+  createThemedStyles,
+  fontScales,
+  radii,
+  spacing,
+  touchTargets,
+} from '../../theme';
 import { formatDuration } from '../../utils/formatDuration';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
@@ -27,8 +33,6 @@ interface DurationFieldProps {
   onChange(seconds: number | null): void;
 }
 
-const MAX_FIVE_COLUMN_FONT_SCALE = 1.15;
-
 /** Presets and a stepper, whose values are always within the duration limits. */
 export function DurationField({
   label,
@@ -39,7 +43,7 @@ export function DurationField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const isLargeText = fontScale > MAX_FIVE_COLUMN_FONT_SCALE;
+  const isLargeText = fontScale > fontScales.sm;
   const presets = isOptional
     ? [null, ...DURATION_PRESETS_SECONDS]
     : DURATION_PRESETS_SECONDS;

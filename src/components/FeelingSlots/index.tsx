@@ -11,6 +11,7 @@ import { useLayout } from '../../hooks/useLayout';
 import type { SelectionStore } from '../../store/feelingSelectionStore';
 import {
   createThemedStyles,
+  fontScales,
   getCardStyle,
   maxWidths,
   spacing,
@@ -29,7 +30,6 @@ interface FeelingSlotsProps {
 }
 
 const PICTURE_SIZE = 44;
-const MAX_TEXT_SCALE = 1.15;
 
 /** A small copy of the meter, filled up to the chosen size. */
 function SizeIcon({ size, sizeLevels }: SizeOption): ReactNode {
@@ -98,7 +98,7 @@ const Slot = memo(function SlotContent({
           color={value || isActive ? 'text' : 'textSecondary'}
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={fontScales.sm}
           style={styles.text}
         >
           {text}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Layout, useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { fontScales, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { HaloDisc } from '../HaloDisc';
 
@@ -21,7 +21,6 @@ const CHROME_HEIGHTS = { short: 176, row: 380, stack: 410 };
 const STACKED_TEXT_HEIGHT = 90;
 /** Fixed, so that the circle stays still while the title changes. */
 const SIDE_TEXT_WIDTHS = { regular: 320, large: 440 };
-const MAX_TEXT_SCALE = 1.3;
 
 function getFreeHeight(
   { height, fontScale, isShort }: Layout,
@@ -50,7 +49,7 @@ export function SummaryStage({
   );
   const textProps = {
     align: 'center',
-    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    maxFontSizeMultiplier: fontScales.md,
   } as const;
   const thanks = (
     <AppText

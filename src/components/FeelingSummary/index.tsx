@@ -16,7 +16,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useOnBackground } from '../../hooks/useOnBackground';
 import type { PlayVoice } from '../../hooks/useVoice';
 import type { SelectionStore } from '../../store/feelingSelectionStore';
-import { getRowShare, spacing } from '../../theme';
+import { fontScales, getRowShare, spacing } from '../../theme';
 import { Button } from '../Button';
 import { FeelingSlots } from '../FeelingSlots';
 import { Picture } from '../Picture';
@@ -32,9 +32,6 @@ interface FeelingSummaryProps {
   /** The guard of the tap that saved the entry, so that its repeats press nothing here. */
   guardTap(action: () => void): void;
 }
-
-/** With larger text, the activity's label needs more than half of the row. */
-const MAX_EQUAL_BUTTONS_FONT_SCALE = 1.3;
 
 const ACTIVITY_COMPONENTS = {
   breathing: BreathingActivity,
@@ -97,9 +94,8 @@ export function FeelingSummary({
           }
           style={
             isWide &&
-            (fontScale > MAX_EQUAL_BUTTONS_FONT_SCALE
-              ? styles.wideButton
-              : styles.button)
+            // With larger text, the activity's label needs more than half of the row.
+            (fontScale > fontScales.md ? styles.wideButton : styles.button)
           }
         />
       )}

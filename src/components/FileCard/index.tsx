@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { getRowShare, spacing } from '../../theme';
+import { fontScales, getRowShare, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 
@@ -11,9 +11,6 @@ interface FileCardProps {
   message: string;
 }
 
-/** Larger text needs the whole width of the card. */
-const MAX_ROW_FONT_SCALE = 1.3;
-
 /** Introduces the file that is about to be sent or imported. */
 export function FileCard({
   artwork,
@@ -21,7 +18,8 @@ export function FileCard({
   message,
 }: FileCardProps): ReactNode {
   const { isShort, fontScale } = useLayout();
-  const hasArtwork = !isShort || fontScale <= MAX_ROW_FONT_SCALE;
+  // Larger text needs the whole width of the card.
+  const hasArtwork = !isShort || fontScale <= fontScales.md;
   const align = isShort ? undefined : 'center';
   return (
     <Card style={[styles.card, isShort && styles.shortCard]}>

@@ -7,6 +7,7 @@ import type { FeelingEntry } from '../../domain/types';
 import { openNoteDraft } from '../../store/noteDraftStore';
 import {
   createThemedStyles,
+  fontScales,
   getCardStyle,
   radii,
   spacing,
@@ -25,9 +26,6 @@ interface EntryRowProps {
   onDelete(entry: FeelingEntry): void;
 }
 
-/** Larger text takes the note icon's width, and puts the time on its own line. */
-const MAX_INLINE_FONT_SCALE = 1.5;
-
 /** Pressing the entry opens its note. */
 export const EntryRow = memo(function EntryRowContent({
   entry,
@@ -37,7 +35,8 @@ export const EntryRow = memo(function EntryRowContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  // Larger text takes the note icon's width, and puts the time on its own line.
+  const isCompact = useWindowDimensions().fontScale <= fontScales.lg;
   const { helperLabel, helperImageId, note } = entry;
   const title = formatEntryTitle(entry);
   const time = formatTime(entry.createdAt, uses24HourClock);

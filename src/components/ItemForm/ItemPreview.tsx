@@ -9,6 +9,7 @@ import { showToast } from '../../store/toastStore';
 import {
   CARD_GAP,
   createThemedStyles,
+  fontScales,
   getRowShare,
   spacing,
 } from '../../theme';
@@ -61,7 +62,7 @@ export function ItemPreview({
         color={isBlank ? 'textSecondary' : 'text'}
         align={isLarge ? 'center' : undefined}
         numberOfLines={4}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={fontScales.md}
         style={isLarge ? styles.largeLabel : styles.compactLabel}
       >
         {isBlank ? t('itemEditor.emptyPreview') : label}

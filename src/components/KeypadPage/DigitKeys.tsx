@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Digit } from '../../domain/lockPolicy';
 import {
   createThemedStyles,
+  fontScales,
   getCardStyle,
   radii,
   spacing,
@@ -53,7 +54,7 @@ export function DigitKeys({
       >
         <AppText
           variant={keySize >= LARGE_DIGIT_KEY_SIZE ? 'hero' : 'display'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={fontScales.lg}
         >
           {digit}
         </AppText>

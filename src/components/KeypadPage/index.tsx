@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { PASSCODE_LENGTH } from '../../domain/lockPolicy';
 import { useLayout } from '../../hooks/useLayout';
-import { CARD_GAP, spacing, typography } from '../../theme';
+import { CARD_GAP, fontScales, spacing, typography } from '../../theme';
 import { AppBar } from '../AppBar';
 import { AppText } from '../AppText';
 import { Illustration } from '../Illustration';
@@ -49,7 +49,7 @@ export function KeypadPage({
   const { keySize, rowGap, padlockSize } = getKeypadMetrics(layout);
   const textWidth = { maxWidth: TEXT_WIDTH * fontScale };
   // The space is reserved, so that the keys stay still when an error appears.
-  const errorLineCount = fontScale > 1.3 && !isWide ? 2 : 1;
+  const errorLineCount = fontScale > fontScales.md && !isWide ? 2 : 1;
   const errorHeight = errorLineCount * ERROR_LINE_HEIGHT * fontScale;
   const [enteredCode, setEnteredCode] = useState('');
   const inputRef = useRef<TextInput>(null);

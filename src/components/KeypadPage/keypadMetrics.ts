@@ -1,4 +1,5 @@
 import type { Layout } from '../../hooks/useLayout';
+import { fontScales } from '../../theme';
 
 export interface KeypadMetrics {
   keySize: number;
@@ -9,7 +10,6 @@ export interface KeypadMetrics {
 
 const LARGE_MIN_HEIGHT = 1000;
 const REGULAR_MIN_HEIGHT = 720;
-const REGULAR_MAX_FONT_SCALE = 1.15;
 
 /** The largest sizes with which every key shows without scrolling. */
 export function getKeypadMetrics({
@@ -20,7 +20,7 @@ export function getKeypadMetrics({
   if (height >= LARGE_MIN_HEIGHT) {
     return { keySize: 92, rowGap: 20, padlockSize: 104 };
   }
-  if (isShort || fontScale > REGULAR_MAX_FONT_SCALE) {
+  if (isShort || fontScale > fontScales.sm) {
     return { keySize: 64, rowGap: 8, padlockSize: null };
   }
   return height >= REGULAR_MIN_HEIGHT

@@ -11,7 +11,7 @@ import {
 import { useLibraryItems } from '../../hooks/queries/libraryQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
-import { CARD_GAP, getRowShare, spacing } from '../../theme';
+import { CARD_GAP, fontScales, getRowShare, spacing } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
@@ -91,7 +91,11 @@ export function LibraryGrid({
   function renderRow(row: LibraryRow): ReactNode {
     if (row.kind === 'heading') {
       return (
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={fontScales.lg}
+        >
           {getFilterName(row.section)}
         </AppText>
       );

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
+  fontScales,
   radii,
   spacing,
   touchTargets,
@@ -25,9 +26,6 @@ export interface ListRowProps {
   isDestructive?: boolean;
   onPress(): void;
 }
-
-/** Beside a switch, larger text needs the width of the icon. */
-const MAX_SWITCH_ICON_FONT_SCALE = 1.5;
 
 function RowIndicator({
   kind,
@@ -78,8 +76,8 @@ export function ListRow({
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const isIconVisible =
-    kind !== 'switch' || fontScale <= MAX_SWITCH_ICON_FONT_SCALE;
+  // Beside a switch, larger text needs the width of the icon.
+  const isIconVisible = kind !== 'switch' || fontScale <= fontScales.lg;
   const isButton = kind === 'action' || kind === 'link';
   const color = isDestructive ? 'danger' : 'text';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEntryStatus } from '../../hooks/queries/lockQueries';
-import { spacing, useTheme } from '../../theme';
+import { fontScales, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 
 /** A discreet line on Home while a passcode reset is pending; otherwise nothing. */
@@ -20,7 +20,7 @@ export function PendingResetNotice(): ReactNode {
       <AppText
         variant="caption"
         color="textSecondary"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={fontScales.lg}
         style={styles.text}
       >
         {t('lock.pendingReset')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoardTemplate } from '../../domain/boardTemplate';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { fontScales, spacing } from '../../theme';
 import { formatDuration } from '../../utils/formatDuration';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -16,8 +16,6 @@ interface TemplatePreviewProps {
   onUse(): void;
   onClose(): void;
 }
-
-const MAX_DENSE_FONT_SCALE = 1.3;
 
 export function TemplatePreview({
   template: { options, items },
@@ -53,7 +51,7 @@ export function TemplatePreview({
         )}
         <ItemPreviewGrid
           items={items}
-          columnCount={fontScale > MAX_DENSE_FONT_SCALE ? 2 : denseColumnCount}
+          columnCount={fontScale > fontScales.md ? 2 : denseColumnCount}
           pictureSize={isShort ? 52 : 72}
         />
       </View>

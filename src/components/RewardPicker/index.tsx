@@ -6,7 +6,7 @@ import { getStockAudioId } from '../../domain/stockIds';
 import type { BoardItem } from '../../domain/types';
 import { type Layout, useLayout } from '../../hooks/useLayout';
 import type { PlayVoice } from '../../hooks/useVoice';
-import { maxWidths, spacing, typography } from '../../theme';
+import { fontScales, maxWidths, spacing, typography } from '../../theme';
 import { clampToInteger } from '../../utils/clampToInteger';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -85,7 +85,7 @@ export function RewardPicker({
         <AppText
           role="heading"
           variant={isLarge ? 'hero' : 'display'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
           align="center"
         >
           {t('schedule.pickReward')}

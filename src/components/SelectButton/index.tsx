@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import {
   createThemedStyles,
+  fontScales,
   getCardStyle,
   radii,
   spacing,
@@ -42,7 +43,7 @@ export function SelectButton({
       <AppText
         variant="label"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={fontScales.md}
         style={styles.value}
       >
         {value}

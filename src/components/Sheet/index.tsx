@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { spacing } from '../../theme';
+import { fontScales, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Popup } from '../Popup';
@@ -32,7 +32,7 @@ export function Sheet({
           role="heading"
           variant="heading"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={fontScales.lg}
           style={styles.title}
         >
           {title}

@@ -4,7 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  fontScales,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { HaloDisc } from '../HaloDisc';
@@ -80,14 +86,14 @@ export function FinishView({
               role="heading"
               variant={imageId === null ? 'display' : 'hero'}
               align="center"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={fontScales.lg}
             >
               {title}
             </AppText>
             <AppText
               color="textSecondary"
               align="center"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={fontScales.lg}
               style={styles.message}
             >
               {message}

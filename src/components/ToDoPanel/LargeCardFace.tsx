@@ -5,7 +5,9 @@ import type { BoardItem } from '../../domain/types';
 import { useCurrentProfile } from '../../hooks/queries/profileQueries';
 import {
   createThemedStyles,
+  fontScales,
   getRowShare,
+  MAX_CARD_SCALE,
   radii,
   spacing,
   useTheme,
@@ -72,7 +74,7 @@ export function LargeCardFace({
               item.label.length > LONG_LABEL_LENGTH ? 'title' : 'display'
             }
             // Already large; any larger and words break beside the check mark.
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CARD_SCALE}
             align={isCurrent ? undefined : 'center'}
           >
             {item.label}
@@ -83,7 +85,7 @@ export function LargeCardFace({
         <AppText
           variant="label"
           color={isCurrent ? 'onContrast' : 'text'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
         >
           {tag}
         </AppText>

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BoardItem } from '../../domain/types';
-import { createThemedStyles, radii, spacing, touchTargets } from '../../theme';
+import {
+  createThemedStyles,
+  fontScales,
+  radii,
+  spacing,
+  touchTargets,
+} from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
 import { Picture } from '../Picture';
@@ -32,14 +38,14 @@ export function RewardReminder({
         <AppText
           variant="tiny"
           color="textSecondary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
         >
           {t('schedule.myReward')}
         </AppText>
         <AppText
           variant="captionStrong"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
         >
           {reward.label}
         </AppText>

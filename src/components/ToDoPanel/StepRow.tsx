@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BoardItem } from '../../domain/types';
 import type { ScheduleActions } from '../../hooks/useScheduleActions';
-import { createThemedStyles, getCardStyle, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  getCardStyle,
+  MAX_CARD_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import { formatDuration } from '../../utils/formatDuration';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
@@ -45,7 +51,7 @@ export const StepRow = memo(function StepRowContent({
       <View style={styles.texts}>
         <AppText
           variant="heading"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_CARD_SCALE}
           color={step.isSkipped ? 'textSecondary' : 'text'}
           style={step.isSkipped && styles.struck}
         >

@@ -8,6 +8,7 @@ import type { ScheduleActions } from '../../hooks/useScheduleActions';
 import {
   CARD_GAP,
   createThemedStyles,
+  fontScales,
   getCardStyle,
   getRowShare,
   radii,
@@ -83,7 +84,7 @@ export function ToDoPanel({
         <AppText
           role="heading"
           variant="heading"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScales.md}
           style={styles.grow}
         >
           {t('schedule.toDo')}

@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  fontScales,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../AppText';
 
 interface TopicRowProps {
@@ -9,9 +15,6 @@ interface TopicRowProps {
   title: string;
   body: string;
 }
-
-/** With larger text the body takes the whole width, under the icon. */
-const MAX_INDENTED_FONT_SCALE = 1.3;
 
 /** A row of a `ListCard` that explains something and is not a control. */
 export function TopicRow({
@@ -21,7 +24,8 @@ export function TopicRow({
 }: TopicRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isIndented = useWindowDimensions().fontScale <= MAX_INDENTED_FONT_SCALE;
+  // With larger text the body takes the whole width, under the icon.
+  const isIndented = useWindowDimensions().fontScale <= fontScales.md;
   const bodyText = <AppText color="textSecondary">{body}</AppText>;
   return (
     <View style={styles.topic}>
