@@ -11,6 +11,8 @@ import {
 export interface Layout {
   /** The width inside a page's safe area and side padding. */
   contentWidth: number;
+  /** The width of one of a wide window's two columns, or of the only column. */
+  columnWidth: number;
   /** The window's height inside the safe area. */
   height: number;
   fontScale: number;
@@ -22,6 +24,8 @@ export interface Layout {
   isLarge: boolean;
   /** Wide, and wider than tall: a player's parts go side by side. */
   isWideLandscape: boolean;
+  /** Short or wide: a screen's main button moves from the footer to the header. */
+  isMainButtonInHeader: boolean;
 }
 
 export function useLayout(): Layout {
@@ -36,6 +40,7 @@ export function useLayout(): Layout {
   const isWide = width >= WIDE_LAYOUT_WIDTH || (isShort && width > height);
   return {
     contentWidth,
+    columnWidth: isWide ? (contentWidth - spacing.lg) / 2 : contentWidth,
     height: safeHeight,
     fontScale,
     cardScale: Math.min(fontScale, MAX_CARD_SCALE),
@@ -43,5 +48,6 @@ export function useLayout(): Layout {
     isShort,
     isLarge: isWide && !isShort,
     isWideLandscape: isWide && contentWidth > safeHeight,
+    isMainButtonInHeader: isShort || isWide,
   };
 }

@@ -31,19 +31,12 @@ function getColumnCount(
 
 /** Sizes the ring and the choices so that both fit the window without scrolling. */
 export function getWaitingLayout(
-  {
-    contentWidth,
-    height,
-    cardScale,
-    isShort,
-    isWideLandscape: isSideBySide,
-  }: Layout,
+  layout: Layout,
   choiceCount: number,
 ): WaitingLayout {
+  const { height, cardScale, isShort, isWideLandscape: isSideBySide } = layout;
   const freeHeight = height - (isShort ? SHORT_FRAME_HEIGHT : FRAME_HEIGHT);
-  const columnWidth = isSideBySide
-    ? (contentWidth - spacing.lg) / 2
-    : contentWidth;
+  const columnWidth = isSideBySide ? layout.columnWidth : layout.contentWidth;
 
   const columnCount = getColumnCount(choiceCount, columnWidth, cardScale);
   const rowCount = Math.max(Math.ceil(choiceCount / columnCount), 1);

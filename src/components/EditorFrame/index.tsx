@@ -17,7 +17,7 @@ interface EditorFrameProps {
   children: ReactNode;
 }
 
-/** The `Screen` of an editor. In a short or wide window Save moves from the footer to the header. */
+/** The `Screen` of an editor, with Back and Save. */
 export function EditorFrame({
   title,
   isSaving,
@@ -26,14 +26,13 @@ export function EditorFrame({
   ...screenProps
 }: EditorFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort, isWide } = useLayout();
-  const isSaveInHeader = isShort || isWide;
+  const { isMainButtonInHeader } = useLayout();
   // A photo or recording joins the draft only once it is stored.
   const isCapturing = useIsMutating({ mutationKey: CAPTURE_MUTATION_KEY }) > 0;
   const saveButton = (
     <Button
       label={t('common.save')}
-      size={isSaveInHeader ? 'compact' : 'regular'}
+      size={isMainButtonInHeader ? 'compact' : 'regular'}
       isBusy={isSaving || isCapturing}
       onPress={onSave}
     />
@@ -44,10 +43,10 @@ export function EditorFrame({
         <AppBar
           title={title}
           onBack={onBack}
-          actions={isSaveInHeader && saveButton}
+          actions={isMainButtonInHeader && saveButton}
         />
       }
-      footer={!isSaveInHeader && saveButton}
+      footer={!isMainButtonInHeader && saveButton}
       {...screenProps}
     />
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBoard } from '../../hooks/queries/boardQueries';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useLayout } from '../../hooks/useLayout';
 import { Card } from '../Card';
 import { ItemPreviewGrid } from '../ItemPreviewGrid';
@@ -14,8 +13,7 @@ const LARGE_CELL = { minWidth: 160, pictureSize: 128 };
 export function SharedCards({ boardId }: { boardId: string }): ReactNode {
   const { t } = useTranslation();
   const { data: content } = useBoard(boardId);
-  const { fontScale, isLarge } = useLayout();
-  const columnWidth = useColumnWidth();
+  const { columnWidth, fontScale, isLarge } = useLayout();
   const cell = isLarge ? LARGE_CELL : COMPACT_CELL;
   const minCellWidth = Math.max(
     cell.minWidth,

@@ -33,8 +33,7 @@ export function LibraryBrowser({
   onBack,
 }: LibraryBrowserProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort, isWide } = useLayout();
-  const isAddInHeader = isShort || isWide;
+  const { isMainButtonInHeader } = useLayout();
   const paddingBottom = useBottomInset();
   const [selection, setSelection] = useState<readonly LibraryEntry[]>([]);
   const selectedIds = selection.map(entry => entry.id);
@@ -66,7 +65,7 @@ export function LibraryBrowser({
     <Button
       label={t('library.add', { count: selection.length })}
       icon={Plus}
-      size={isAddInHeader ? 'compact' : 'regular'}
+      size={isMainButtonInHeader ? 'compact' : 'regular'}
       onPress={pickSelection}
     />
   );
@@ -76,12 +75,12 @@ export function LibraryBrowser({
         <AppBar
           title={title}
           onBack={onBack}
-          actions={isAddInHeader && addButton}
+          actions={isMainButtonInHeader && addButton}
         />
       }
     >
       <View style={styles.browser}>
-        {addButton && !isAddInHeader && (
+        {addButton && !isMainButtonInHeader && (
           <View style={[styles.footer, { paddingBottom }]}>{addButton}</View>
         )}
         <LibraryGrid

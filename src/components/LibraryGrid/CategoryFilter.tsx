@@ -27,8 +27,6 @@ export const CategoryFilter = memo(function CategoryFilterContent({
 }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
   const { isLarge } = useLayout();
-  // A mouse cannot scroll sideways, so the chips wrap where there is room.
-  const isWrapped = isLarge;
   const scrollView = useRef<ScrollView>(null);
   const initialFilter = useRef(filter);
   const filters: LibraryFilter[] = [
@@ -44,14 +42,15 @@ export const CategoryFilter = memo(function CategoryFilterContent({
   return (
     <ScrollView
       ref={scrollView}
-      horizontal={!isWrapped}
+      // A mouse cannot scroll sideways, so the chips wrap where there is room.
+      horizontal={!isLarge}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       <View
         role="radiogroup"
         aria-label={t('library.category')}
-        style={[styles.chips, isWrapped && styles.wrapped]}
+        style={[styles.chips, isLarge && styles.wrapped]}
       >
         {filters.map(option => (
           <View

@@ -6,12 +6,12 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ImageOrigin } from '../../adapters/imagePicker';
 import type { DraftKey } from '../../domain/drafts';
 import { getStockImageId } from '../../domain/stockIds';
 import { CAPTURE_MUTATION_KEY } from '../../hooks/queries/queryKeys';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import {
   createThemedStyles,
@@ -47,8 +47,8 @@ export function PictureField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const isStacked = useColumnWidth() < MIN_ROW_WIDTH * fontScale;
+  const { columnWidth, fontScale } = useLayout();
+  const isStacked = columnWidth < MIN_ROW_WIDTH * fontScale;
   const { capture } = useServices();
   const [isStockPickerOpen, setIsStockPickerOpen] = useState(false);
   const photoMutation = useMutation({

@@ -7,7 +7,7 @@ import {
   type PrintLayout,
 } from '../../domain/print';
 import type { BoardWithItems } from '../../domain/types';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useLayout } from '../../hooks/useLayout';
 import { useFileSender } from '../../hooks/useFileSender';
 import { useServices } from '../../hooks/useServices';
 import { createPrintDocument } from '../../services/print/printDocument';
@@ -27,7 +27,7 @@ interface PrintFormProps {
 export function PrintForm({ content, header }: PrintFormProps): ReactNode {
   const { t } = useTranslation();
   const { adapters, printing } = useServices();
-  const columnWidth = useColumnWidth();
+  const { columnWidth } = useLayout();
   const [layout, setLayout] = useState<PrintLayout>('strip');
   const [paperSize, setPaperSize] = useState(() =>
     getDefaultPaperSize(adapters.device.getCountryCode()),

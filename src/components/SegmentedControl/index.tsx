@@ -5,7 +5,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useLayout } from '../../hooks/useLayout';
 import {
   createThemedStyles,
   getRowShare,
@@ -37,8 +37,8 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const labelWidth = useColumnWidth() / options.length - 2 * spacing.xs;
+  const { columnWidth, fontScale } = useLayout();
+  const labelWidth = columnWidth / options.length - 2 * spacing.xs;
   const isRow = options.every(
     option => option.label.length * CHARACTER_WIDTH * fontScale <= labelWidth,
   );

@@ -5,8 +5,8 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import {
   CARD_GAP,
   createThemedStyles,
@@ -68,8 +68,8 @@ export function SortableRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const isStacked = useColumnWidth() < MIN_INLINE_ROW_WIDTH * fontScale;
+  const { columnWidth, fontScale } = useLayout();
+  const isStacked = columnWidth < MIN_INLINE_ROW_WIDTH * fontScale;
   const ownMenuState = useState(false);
   const [isMenuOpen, setIsMenuOpen] = menuState ?? ownMenuState;
 
