@@ -24,7 +24,7 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 /** Fires by the clock, also while the app is in the foreground or closed. */
 export class FakeNotificationScheduler
   extends MethodFaults<
-    'schedule' | 'cancel' | 'getPermissions' | 'getPendingIds'
+    'schedule' | 'cancel' | 'getPermissions' | 'getPendingIds' | 'hasSounded'
   >
   implements NotificationScheduler
 {
@@ -42,7 +42,8 @@ export class FakeNotificationScheduler
   readonly openedSettings: ('notifications' | 'exactAlarms')[] = [];
   readonly trayChanges = new Emitter<void>();
   private readonly presses = new LaunchEmitter<string>();
-  private readonly pressedIds = new Set<string>();
+  /** Pressed or swiped away since they were last scheduled. */
+  private readonly handledIds = new Set<string>();
   private timeout: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -77,7 +78,7 @@ export class FakeNotificationScheduler
       throw new Error(`timestamp ${timestamp} must be in the future`);
     }
     this.scheduledIds.push(id);
-    this.pressedIds.delete(id);
+    this.handledIds.delete(id);
     this.pending = [
       ...omitId(this.pending, id),
       { ...notification, isExact: this.areExactAlarmsAllowed },
@@ -90,6 +91,7 @@ export class FakeNotificationScheduler
     this.cancelledIds.push(id);
     this.pending = omitId(this.pending, id);
     this.dismiss(id);
+    this.handledIds.delete(id);
     this.resetTimeout();
   }
 
@@ -98,8 +100,12 @@ export class FakeNotificationScheduler
     return this.pending.map(({ id }) => id);
   }
 
-  async getShownIds(): Promise<string[]> {
-    return [...this.displayed.map(({ id }) => id), ...this.pressedIds];
+  async hasSounded(id: string): Promise<boolean> {
+    this.throwIfFailing('hasSounded');
+    return (
+      !hasId(this.pending, id) &&
+      (hasId(this.displayed, id) || this.handledIds.has(id))
+    );
   }
 
   subscribeToPresses(listener: (id: string) => void): Unsubscribe {
@@ -142,16 +148,16 @@ export class FakeNotificationScheduler
 
   /** While the app is closed, the press is reported to its next launch. */
   press(id: string): void {
-    if (!this.displayed.some(candidate => candidate.id === id)) {
+    if (!hasId(this.displayed, id)) {
       throw new Error(`No displayed notification has the id "${id}"`);
     }
     this.dismiss(id);
-    this.pressedIds.add(id);
     this.appLifecycle.setState('foreground');
     this.presses.emit(id);
   }
 
   dismiss(id: string): void {
+    this.handledIds.add(id);
     this.displayed = omitId(this.displayed, id);
     this.trayChanges.emit();
   }
@@ -168,6 +174,10 @@ export class FakeNotificationScheduler
       );
     }
   }
+}
+
+function hasId(items: { id: string }[], id: string): boolean {
+  return items.some(item => item.id === id);
 }
 
 function omitId<Item extends { id: string }>(

@@ -18,7 +18,7 @@ export interface AlertPermissions {
 }
 
 export interface NotificationScheduler {
-  /** Shows no dialog. With `sound`, a blocked channel counts as `denied`. */
+  /** Shows no dialog. Notifications that are muted for `sound` count as `denied`. */
   getPermissions(sound: TimerSound): Promise<AlertPermissions>;
   /** Shows the system dialog if the user has not answered it yet. */
   requestPermission(): Promise<void>;
@@ -29,10 +29,13 @@ export interface NotificationScheduler {
   schedule(notification: TimerNotification): Promise<void>;
   /** Removes the pending and the displayed notification with this id. */
   cancel(id: string): Promise<void>;
-  /** Ids that are scheduled and have not fired, or that Android is known to have suppressed. */
+  /** Ids that are scheduled and have not fired. */
   getPendingIds(): Promise<string[]>;
-  /** Ids that are in the tray, or were pressed since they were last scheduled. */
-  getShownIds(): Promise<string[]>;
+  /**
+   * Whether `id` is known to have sounded since it was last scheduled. For an
+   * id that is not pending, iOS can take a few seconds to answer.
+   */
+  hasSounded(id: string): Promise<boolean>;
   /** Also reports, once, the press that launched the app. */
   subscribeToPresses(listener: (id: string) => void): Unsubscribe;
   openNotificationSettings(): Promise<void>;

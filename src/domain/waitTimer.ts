@@ -5,7 +5,6 @@ import type { BoardItem, BoardOptions, ItemOptions, WaitTimer } from './types';
 const MAX_DURATION_MS = MAX_DURATION_SECONDS * 1000;
 const EXTENSION_MS = 60_000;
 const NOTIFICATION_ID_PREFIX = 'timer-';
-const BLOCKED_NOTIFICATION_ID_SUFFIX = '-blocked';
 
 /** How long before `endsAt` an app in the foreground takes over the sound. */
 export const FOREGROUND_ALERT_LEAD_MS = 2000;
@@ -37,18 +36,6 @@ export function getStepTarget({
 
 export function getNotificationId(boardId: string): string {
   return NOTIFICATION_ID_PREFIX + boardId;
-}
-
-/**
- * The id to use while notifications are not granted. iOS keeps no record
- * of a notification that it suppressed, so the stored id carries that fact.
- */
-export function getBlockedNotificationId(boardId: string): string {
-  return getNotificationId(boardId) + BLOCKED_NOTIFICATION_ID_SUFFIX;
-}
-
-export function isBlockedNotificationId(id: string): boolean {
-  return id.endsWith(BLOCKED_NOTIFICATION_ID_SUFFIX);
 }
 
 export function isTimerNotificationId(id: string): boolean {
@@ -198,9 +185,7 @@ export function findNextFinish(
     .sort((first, second) => (first.endsAt ?? 0) - (second.endsAt ?? 0));
   return (
     finishedTimers.find(
-      ({ boardId }) =>
-        pressedNotificationId === getNotificationId(boardId) ||
-        pressedNotificationId === getBlockedNotificationId(boardId),
+      ({ boardId }) => pressedNotificationId === getNotificationId(boardId),
     ) ?? finishedTimers[0]
   );
 }

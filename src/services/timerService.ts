@@ -93,11 +93,10 @@ export function createTimerService(
         subscribeToTimers: store.subscribe,
         reconcile,
       });
-      const unsubscribe = appLifecycle.subscribe(state => {
-        if (state === 'foreground') {
-          // Exact alarms may have been allowed in the system settings.
-          notifications.invalidate();
-        }
+      const unsubscribe = appLifecycle.subscribe(() => {
+        // Exact alarms may have been allowed since, or the time zone changed,
+        // in which iOS stores a notification's time.
+        notifications.invalidate();
         reconcile();
       });
       reconcile();
@@ -132,8 +131,9 @@ export function createTimerService(
       changeTimer(boardId, timer => ({ ...timer, chosenItemId })),
 
     async dismissFinish(boardId) {
-      alerts.stopFinishAlert();
       await mutex.runExclusive(() => {
+        // Inside the mutex, because the finish shows before its sound starts.
+        alerts.stopFinishAlert();
         const timer = getTimers().find(other => other.boardId === boardId);
         if (timer?.state === 'finished') {
           storage.stageTimer(createIdleTimer(boardId));

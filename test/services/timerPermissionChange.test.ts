@@ -41,11 +41,29 @@ describe('a timer that was left with notifications denied', () => {
     expect(countSounds(driver.phone)).toEqual(NOTIFICATION_ONCE);
   });
 
+  test('does not sound again when they were granted before zero and the notification was swiped away', async () => {
+    scheduler.permission = 'granted';
+    await driver.advanceTime(90_000);
+    scheduler.displayed.forEach(({ id }) => scheduler.dismiss(id));
+    await driver.setLifecycleState('foreground');
+    expect(countSounds(driver.phone)).toEqual(NOTIFICATION_ONCE);
+  });
+
   test('has one pending notification after a resume with them granted', async () => {
     scheduler.permission = 'granted';
     await driver.setLifecycleState('foreground');
     expect(scheduler.pending).toHaveLength(1);
   });
+});
+
+test('a timer sounds on resume when notifications were denied only around zero', async () => {
+  await driver.start();
+  await driver.setLifecycleState('background');
+  scheduler.permission = 'denied';
+  await driver.advanceTime(90_000);
+  scheduler.permission = 'granted';
+  await driver.setLifecycleState('foreground');
+  expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
 });
 
 describe('a timer whose notification has sounded', () => {

@@ -69,6 +69,12 @@ test('a resume makes the alarm exact once that is allowed', async () => {
   expect(scheduler.pending).toMatchObject([{ isExact: true }]);
 });
 
+test('going to the background schedules the notification again, for the current time zone', async () => {
+  await driver.start();
+  await driver.setLifecycleState('background');
+  expect(scheduler.scheduledIds).toHaveLength(2);
+});
+
 test('dismissing the finish removes its notification from the tray', async () => {
   await driver.start();
   driver.kill();

@@ -154,6 +154,42 @@ test('"Vibrate only" vibrates and plays nothing', async () => {
   expect(driver.phone.device.vibrationCount).toBe(1);
 });
 
+test('the app sounds when it cannot tell whether the notification did', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await driver.start();
+  await driver.setLifecycleState('background');
+  await driver.advanceTime(90_000);
+  driver.phone.notificationScheduler.failNext('hasSounded');
+  await driver.setLifecycleState('foreground');
+  expect(countSounds(driver.phone).inApp).toBe(1);
+});
+
+describe('when the system takes 2 s to report a silent notification', () => {
+  beforeEach(async () => {
+    jest
+      .spyOn(driver.phone.notificationScheduler, 'hasSounded')
+      .mockImplementation(
+        () => new Promise(resolve => setTimeout(resolve, 2000, false)),
+      );
+    await driver.start();
+    await driver.setLifecycleState('background');
+    await driver.advanceTime(90_000);
+    await driver.setLifecycleState('foreground');
+  });
+
+  test('the finish shows at once', () => {
+    expect(driver.getTimer()?.state).toBe('finished');
+  });
+
+  test('Done in that time stops the sound', async () => {
+    driver.services.timers.dismissFinish(driver.boardId);
+    await driver.advanceTime(5000);
+    expect(driver.phone.audioPlayer.playedNames).not.toContain(
+      'prompt_times_up.m4a',
+    );
+  });
+});
+
 describe('when playback fails', () => {
   beforeEach(async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => undefined);

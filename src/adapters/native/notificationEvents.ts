@@ -1,16 +1,24 @@
 import notifee, { type Event, EventType } from '@notifee/react-native';
 import { logError } from '../../utils/logError';
 import { reportPress } from './notificationPresses';
-import { recordIfSuppressed } from './suppressedNotifications';
+import { recordIfSounded } from './soundedNotifications';
+
+const FIRED_EVENT_TYPES = [
+  EventType.DELIVERED,
+  EventType.PRESS,
+  EventType.DISMISSED,
+];
 
 async function handleEvent({ type, detail }: Event): Promise<void> {
-  if (type === EventType.PRESS && detail.notification) {
-    reportPress(detail.notification);
-  } else if (type === EventType.DELIVERED && detail.notification) {
-    await recordIfSuppressed(detail.notification).catch((error: unknown) =>
-      logError('recordIfSuppressed', error),
-    );
+  if (!detail.notification || !FIRED_EVENT_TYPES.includes(type)) {
+    return;
   }
+  if (type === EventType.PRESS) {
+    reportPress(detail.notification);
+  }
+  await recordIfSounded(detail.notification).catch((error: unknown) =>
+    logError('recordIfSounded', error),
+  );
 }
 
 /** The entry point calls this once, outside any component. */

@@ -7,7 +7,6 @@ import { createBufferedEmitter } from './bufferedEmitter';
 // before any adapter exists.
 const presses = createBufferedEmitter<string>();
 const reportedPressKeys = new Set<string>();
-const pressedIds = new Set<string>();
 
 /**
  * One press can arrive both as an event and as the initial notification. A
@@ -17,7 +16,6 @@ export function reportPress({ id, data }: Notification): void {
   const pressKey = `${id}@${data?.timestamp}`;
   if (id !== undefined && !reportedPressKeys.has(pressKey)) {
     reportedPressKeys.add(pressKey);
-    pressedIds.add(id);
     presses.emit(id);
   }
 }
@@ -34,13 +32,4 @@ export function subscribeToPresses(
 ): Unsubscribe {
   runDetached('Reading the launch notification', reportLaunchPress());
   return presses.subscribe(listener);
-}
-
-/** The ids that were pressed since their last `clearPress`. */
-export function getPressedIds(): string[] {
-  return [...pressedIds];
-}
-
-export function clearPress(id: string): void {
-  pressedIds.delete(id);
 }

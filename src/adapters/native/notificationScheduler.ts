@@ -19,12 +19,15 @@ import type {
   TimerNotification,
 } from '../notificationScheduler';
 import { VIBRATION_PATTERN } from './device';
+import { subscribeToPresses } from './notificationPresses';
 import {
-  clearPress,
-  getPressedIds,
-  subscribeToPresses,
-} from './notificationPresses';
-import { clearSuppression, listSuppressedIds } from './suppressedNotifications';
+  clearSoundRecord,
+  hasSounded,
+  isSoundAllowed,
+} from './soundedNotifications';
+
+/** iOS reports a swipe only for a notification that has a registered category. */
+const IOS_CATEGORY_ID = 'timer';
 
 type AndroidAlert = Pick<
   AndroidChannel,
@@ -66,7 +69,11 @@ function buildNotification(notification: TimerNotification): Notification {
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
     },
-    ios: { sound: getIosSoundFile(sound), interruptionLevel: 'timeSensitive' },
+    ios: {
+      categoryId: IOS_CATEGORY_ID,
+      sound: getIosSoundFile(sound),
+      interruptionLevel: 'timeSensitive',
+    },
   };
 }
 
@@ -94,13 +101,10 @@ async function getNotificationPermission(
   if (status === AuthorizationStatus.NOT_DETERMINED) {
     return 'undetermined';
   }
-  const isGranted =
-    status === AuthorizationStatus.AUTHORIZED &&
-    !(await notifee.isChannelBlocked(getChannelId(sound)));
-  return isGranted ? 'granted' : 'denied';
+  return (await isSoundAllowed(getChannelId(sound))) ? 'granted' : 'denied';
 }
 
-/** Notifee's channel and alarm calls do nothing on iOS. */
+/** Notifee's channel and alarm calls do nothing on iOS, and its category calls nothing on Android. */
 export const notificationScheduler: NotificationScheduler = {
   async getPermissions(sound) {
     const settings = await notifee.getNotificationSettings();
@@ -116,7 +120,8 @@ export const notificationScheduler: NotificationScheduler = {
     await notifee.requestPermission({ badge: false, carPlay: false });
   },
   async schedule(notification) {
-    clearPress(notification.id);
+    await clearSoundRecord(notification.id);
+    await notifee.setNotificationCategories([{ id: IOS_CATEGORY_ID }]);
     await notifee.createChannel({
       ...getAndroidAlert(notification.sound),
       id: getChannelId(notification.sound),
@@ -126,21 +131,13 @@ export const notificationScheduler: NotificationScheduler = {
       buildNotification(notification),
       await buildTrigger(notification.timestamp),
     );
-    await clearSuppression(notification.id);
   },
   async cancel(id) {
     await notifee.cancelNotification(id);
-    await clearSuppression(id);
+    await clearSoundRecord(id);
   },
-  async getPendingIds() {
-    const triggerIds = await notifee.getTriggerNotificationIds();
-    return triggerIds.concat(await listSuppressedIds());
-  },
-  async getShownIds() {
-    const displayed = await notifee.getDisplayedNotifications();
-    // A press removes the notification from the tray.
-    return displayed.flatMap(({ id }) => id ?? []).concat(getPressedIds());
-  },
+  getPendingIds: () => notifee.getTriggerNotificationIds(),
+  hasSounded,
   subscribeToPresses,
   openNotificationSettings: () =>
     Platform.OS === 'ios'

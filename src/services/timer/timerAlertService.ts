@@ -2,11 +2,6 @@ import type { AlertPermissions } from '../../adapters/notificationScheduler';
 import { getTimerSoundAsset } from '../../assets/timerSounds';
 import { getStockAudioId } from '../../domain/stockIds';
 import type { MediaSource, TimerSound, WaitTimer } from '../../domain/types';
-import {
-  getBlockedNotificationId,
-  getNotificationId,
-  isBlockedNotificationId,
-} from '../../domain/waitTimer';
 import { i18n } from '../../i18n';
 import { logError, runDetached } from '../../utils/logError';
 import type { AudioService, Playback } from '../audioService';
@@ -29,10 +24,8 @@ export interface TimerAlertService {
   getPermissions(): Promise<AlertPermissions>;
   /** Shows the system dialog if the user has not answered it. Never rejects. */
   requestPermission(): Promise<void>;
-  /** The id to schedule `timer` under, given the current permission. Never rejects. */
-  chooseNotificationId(timer: WaitTimer): Promise<string>;
-  /** The ids among `timers` that the system has already played. Never rejects. */
-  findSoundedIds(timers: readonly WaitTimer[]): Promise<string[]>;
+  /** Those of `timers` whose notification is not known to have sounded. Never rejects. */
+  findSilentTimers(timers: readonly WaitTimer[]): Promise<WaitTimer[]>;
   /**
    * One sound for all of `timers`, then the voice if one is the current child's.
    * Stops a recording first. If the sound fails, a notification replaces it.
@@ -89,6 +82,18 @@ export function createTimerAlertService(
     }
   }
 
+  async function hasSounded({ notificationId }: WaitTimer): Promise<boolean> {
+    try {
+      return (
+        notificationId !== null && (await scheduler.hasSounded(notificationId))
+      );
+    } catch (error) {
+      // A second sound does less harm than none.
+      logError('NotificationScheduler.hasSounded', error);
+      return false;
+    }
+  }
+
   function shouldSpeak(timers: readonly WaitTimer[]): Promise<boolean> {
     return database.read(async repositories => {
       const { currentProfileId } = await repositories.settings.get();
@@ -126,38 +131,9 @@ export function createTimerAlertService(
     getPermissions,
     requestPermission,
 
-    async chooseNotificationId({ boardId, notificationId }) {
-      try {
-        return (await areNotificationsGranted())
-          ? getNotificationId(boardId)
-          : getBlockedNotificationId(boardId);
-      } catch (error) {
-        logError('chooseNotificationId', error);
-        return notificationId ?? getNotificationId(boardId);
-      }
-    },
-
-    async findSoundedIds(timers) {
-      try {
-        const isGranted = await areNotificationsGranted();
-        // A late alarm is still pending, and so is one that "Force stop" removed.
-        const pendingIds = await scheduler.getPendingIds();
-        const shownIds = await scheduler.getShownIds();
-        // A notification that was swiped away leaves no trace. It counts as
-        // sounded if notifications were granted both before and after zero.
-        return timers
-          .flatMap(({ notificationId }) => notificationId ?? [])
-          .filter(id => !pendingIds.includes(id))
-          .filter(
-            id =>
-              shownIds.includes(id) ||
-              (isGranted && !isBlockedNotificationId(id)),
-          );
-      } catch (error) {
-        // A second sound does less harm than none.
-        logError('findSoundedIds', error);
-        return [];
-      }
+    async findSilentTimers(timers) {
+      const soundedFlags = await Promise.all(timers.map(hasSounded));
+      return timers.filter((_, index) => !soundedFlags[index]);
     },
 
     async playFinishAlert(timers) {

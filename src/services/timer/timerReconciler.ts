@@ -2,6 +2,7 @@ import type { WaitTimer } from '../../domain/types';
 import {
   correctClockChange,
   finishTimer,
+  getNotificationId,
   getNotificationTime,
   isDue,
   isRunning,
@@ -31,21 +32,11 @@ export function createTimerReconciler(
     return appLifecycle.getState() === 'foreground';
   }
 
-  /** A finished timer keeps its `notificationId` only if that notification sounded. */
-  async function finishDueTimers(timers: WaitTimer[]): Promise<WaitTimer[]> {
+  function advanceTimer(timer: WaitTimer): WaitTimer {
     // In the background the sound is left to the notification.
-    const dueTimers = isForeground()
-      ? timers.filter(timer => isDue(timer, clock.getTime()))
-      : [];
-    if (dueTimers.length === 0) {
-      return [];
-    }
-    const soundedIds = await alerts.findSoundedIds(dueTimers);
-    return dueTimers.map(timer => ({
-      ...finishTimer(timer),
-      notificationId:
-        soundedIds.find(id => id === timer.notificationId) ?? null,
-    }));
+    return isForeground() && isDue(timer, clock.getTime())
+      ? finishTimer(timer)
+      : correctClockChange(timer, clock.getTime());
   }
 
   /** A running timer gets a null `notificationId` while scheduling fails. */
@@ -53,7 +44,7 @@ export function createTimerReconciler(
     if (!isRunning(timer) || isDue(timer, clock.getTime())) {
       return timer;
     }
-    const id = await alerts.chooseNotificationId(timer);
+    const id = getNotificationId(timer.boardId);
     const content = await database.read(repositories =>
       readNotificationContent(repositories, timer),
     );
@@ -83,28 +74,26 @@ export function createTimerReconciler(
 
   return async function reconcileTimers() {
     const storedTimers = await storage.listTimers();
-    const finishedTimers = await finishDueTimers(storedTimers);
-    const timers = storedTimers.map(
-      timer =>
-        finishedTimers.find(({ boardId }) => boardId === timer.boardId) ??
-        correctClockChange(timer, clock.getTime()),
-    );
-    stageChanges(storedTimers, timers);
+    const advancedTimers = storedTimers.map(advanceTimer);
+    // The finish shows at once, since `findSilentTimers` can be slow.
+    stageChanges(storedTimers, advancedTimers);
 
-    await cancelUnusedNotifications(timers);
-    const silentTimers = finishedTimers.filter(
-      ({ notificationId }) => notificationId === null,
+    const silentTimers = await alerts.findSilentTimers(
+      advancedTimers.filter(
+        timer => timer.state === 'finished' && !storedTimers.includes(timer),
+      ),
     );
+    // A finished timer keeps its notification only if that has sounded.
+    const timers = advancedTimers.map(timer =>
+      silentTimers.includes(timer) ? { ...timer, notificationId: null } : timer,
+    );
+    await cancelUnusedNotifications(timers);
     if (silentTimers.length > 0) {
       await alerts.playFinishAlert(silentTimers);
     }
 
     const scheduledTimers = await Promise.all(timers.map(scheduleNotification));
-    stageChanges(timers, scheduledTimers);
-    if (scheduledTimers.some(timer => !timers.includes(timer))) {
-      // A changed `notificationId` leaves the previous id scheduled.
-      await cancelUnusedNotifications(scheduledTimers);
-    }
+    stageChanges(advancedTimers, scheduledTimers);
     await storage.flushStagedTimers();
   };
 }

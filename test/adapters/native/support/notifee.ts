@@ -18,14 +18,19 @@ export function loadNotifeeAdapter(os: 'android' | 'ios') {
     removeListeners: jest.fn(),
     createChannel: jest.fn().mockResolvedValue(undefined),
     createTriggerNotification: jest.fn().mockResolvedValue(undefined),
-    isChannelBlocked: jest.fn().mockResolvedValue(false),
+    setNotificationCategories: jest.fn().mockResolvedValue(undefined),
+    getChannel: jest.fn().mockResolvedValue(null),
     getDisplayedNotifications: jest.fn().mockResolvedValue([]),
     cancelAllNotificationsWithIds: jest.fn().mockResolvedValue(undefined),
     getTriggerNotificationIds: jest.fn().mockResolvedValue([]),
     getInitialNotification: jest.fn().mockResolvedValue(null),
     getNotificationSettings: jest
       .fn()
-      .mockResolvedValue({ authorizationStatus: 1, android: { alarm: 1 } }),
+      .mockResolvedValue({
+        authorizationStatus: 1,
+        android: { alarm: 1 },
+        ios: { sound: 1 },
+      }),
   };
   NativeModules.NotifeeApiModule = native;
 
@@ -41,6 +46,8 @@ export function loadNotifeeAdapter(os: 'android' | 'ios') {
     scheduler: notificationScheduler,
     emitForegroundEvent: (event: object) =>
       DeviceEventEmitter.emit(eventName, event),
+    emitIosBackgroundEvent: (event: object) =>
+      DeviceEventEmitter.emit(`${eventName}-background`, event),
     emitAndroidBackgroundEvent: (event: object) => {
       const [, createTask] = registerHeadlessTask.mock.calls.find(
         ([name]) => name === eventName,
