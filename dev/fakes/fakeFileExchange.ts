@@ -1,6 +1,7 @@
 import type {
   ExternalFile,
   FileExchange,
+  SendResult,
 } from '../../src/adapters/fileExchange';
 import type { TemporaryFile, Unsubscribe } from '../../src/domain/types';
 import { LaunchEmitter } from './emitter';
@@ -21,6 +22,8 @@ export class FakeFileExchange
 {
   readonly sharedFiles: SentFile[] = [];
   readonly savedFiles: SentFile[] = [];
+  /** Off, a share ends as on Android, where a cancelled and a finished one look alike. */
+  isShareResultKnown = true;
   private nextPickedFile: NamedFile | null = null;
   private shouldCancel = false;
   private readonly externalBytesByUri = new Map<string, Uint8Array>();
@@ -75,14 +78,18 @@ export class FakeFileExchange
     await this.fileStorage.createFile(targetPath, bytes);
   }
 
-  async shareFile(file: TemporaryFile): Promise<boolean> {
+  async shareFile(file: TemporaryFile): Promise<SendResult> {
     this.throwIfFailing('shareFile');
     if (!file.path.startsWith(`${this.fileStorage.cacheDirectory}/`)) {
       throw new Error(
         `file.path "${file.path}" is outside the cache directory`,
       );
     }
-    return this.sendFile(file, this.sharedFiles);
+    const isSent = await this.sendFile(file, this.sharedFiles);
+    if (!this.isShareResultKnown) {
+      return 'unknown';
+    }
+    return isSent ? 'sent' : 'cancelled';
   }
 
   async saveFile(file: TemporaryFile): Promise<boolean> {

@@ -7,6 +7,8 @@ export interface ExternalFile {
   bytes?: number;
 }
 
+export type SendResult = 'sent' | 'cancelled' | 'unknown';
+
 /** The only ways in which a file enters or leaves the app. */
 export interface FileExchange {
   /** Opens the system picker for any file type. Null when cancelled. */
@@ -18,10 +20,10 @@ export interface FileExchange {
   /**
    * Opens the share sheet. `file.path` is inside the cache directory and ends
    * in the name that the recipient sees. The recipient may still be reading
-   * the file after this resolves. False when the user dismissed the sheet, and
-   * on Android also when the chosen app returns no result, as many do.
+   * the file after this resolves. Android answers `unknown` both for a dismissed
+   * sheet and for a chosen app that returns no result, as most do.
    */
-  shareFile(file: TemporaryFile): Promise<boolean>;
+  shareFile(file: TemporaryFile): Promise<SendResult>;
   /** Opens "Save to Files". False when cancelled. */
   saveFile(file: TemporaryFile): Promise<boolean>;
 }

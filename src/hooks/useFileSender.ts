@@ -3,10 +3,12 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProgressListener } from '../adapters/zipArchiver';
 import { ArchiveError } from '../domain/archive/archiveError';
-import type { Destination, SendRequest } from '../services/sendNewFile';
+import type { ExportRequest } from '../services/archiveService';
+import type { Destination } from '../services/sendNewFile';
 import { showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { settingsKeys } from './queries/queryKeys';
+import { useBackupConfirmation } from './useBackupConfirmation';
 import { useKeepAwake } from './useKeepAwake';
 import { useProgress } from './useProgress';
 
@@ -20,21 +22,22 @@ export interface FileSender {
 
 /**
  * Runs one `sendFile` at a time. Unmounting aborts it, so that no share sheet
- * opens after the adult has left or the app has locked.
+ * or dialog opens after the adult has left or the app has locked.
  */
 export function useFileSender(
   sendFile: (
-    request: SendRequest,
+    request: ExportRequest,
     onProgress: ProgressListener,
   ) => Promise<boolean>,
 ): FileSender {
   const { t } = useTranslation();
   const [progress, setProgress] = useProgress();
+  const requestBackupConfirmation = useBackupConfirmation();
   const abortController = useRef<AbortController | null>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (request: SendRequest) => sendFile(request, setProgress),
+    mutationFn: (request: ExportRequest) => sendFile(request, setProgress),
     onSuccess(isSent, { destination }) {
       if (isSent) {
         showToast(t(destination === 'share' ? 'share.shared' : 'share.saved'));
@@ -57,8 +60,17 @@ export function useFileSender(
     sendFile(destination) {
       if (abortController.current === null) {
         abortController.current = new AbortController();
+        const { signal } = abortController.current;
         setProgress(0);
-        mutate({ destination, signal: abortController.current.signal });
+        mutate({
+          destination,
+          signal,
+          onUnconfirmedBackup() {
+            if (!signal.aborted) {
+              requestBackupConfirmation();
+            }
+          },
+        });
       }
     },
     pendingDestination: isPending ? variables.destination : null,

@@ -20,16 +20,23 @@ export interface ExportPreview {
   missingMedia: MissingMedia[];
 }
 
+export interface ExportRequest extends SendRequest {
+  /** Called when only the adult knows whether a complete backup was sent. */
+  onUnconfirmedBackup?(): void;
+}
+
 /** Shares, backs up and imports `.cwboard` files; see docs/file-format.md. */
 export interface ArchiveService {
   /** What `exportArchive` would write now. */
   previewExport(scope: ExportScope): Promise<ExportPreview>;
-  /** False when the file was not sent. Rejects with `ArchiveError` past a size limit. */
+  /** False unless the file is known to be sent. Rejects with `ArchiveError` past a size limit. */
   exportArchive(
     scope: ExportScope,
-    request: SendRequest,
+    request: ExportRequest,
     onProgress?: ProgressListener,
   ): Promise<boolean>;
+  /** Sets `lastBackupAt` to now. */
+  recordBackup(): Promise<void>;
   /** Null when the user cancelled the picker. */
   pickFile(): Promise<ExternalFile | null>;
   /** Changes none of the app's data. Rejects with `ArchiveError` for a bad file. */
@@ -43,18 +50,24 @@ function ignoreProgress(): void {}
 
 /** Metro's inline requires load `./archive` and zod on first use, not at launch. */
 export function createArchiveService(core: CoreServices): ArchiveService {
-  const { adapters, database, systemUi } = core;
+  const { adapters, database, settings, systemUi } = core;
 
   /** `lastBackupAt` speaks for the whole device, so the backup must hold every child. */
-  function recordBackup(profileId: string | null): Promise<void> {
-    return database.write(async ({ profiles, settings }) => {
-      const isComplete =
-        profileId === null ||
-        (await profiles.listAll()).every(({ id }) => id === profileId);
-      if (isComplete) {
-        await settings.update({ lastBackupAt: adapters.clock.getTime() });
-      }
-    });
+  async function isCompleteBackup(scope: ExportScope): Promise<boolean> {
+    if (scope.kind !== 'backup') {
+      return false;
+    }
+    const allProfiles = await database.read(({ profiles }) =>
+      profiles.listAll(),
+    );
+    return (
+      scope.profileId === null ||
+      allProfiles.every(({ id }) => id === scope.profileId)
+    );
+  }
+
+  async function recordBackup(): Promise<void> {
+    await settings.updateSettings({ lastBackupAt: adapters.clock.getTime() });
   }
 
   return {
@@ -67,17 +80,22 @@ export function createArchiveService(core: CoreServices): ArchiveService {
     },
 
     async exportArchive(scope, request, onProgress = ignoreProgress) {
-      const isSent = await sendNewFile(core, request, directory =>
+      const isComplete = await isCompleteBackup(scope);
+      const result = await sendNewFile(core, request, directory =>
         writeArchive(core, scope, directory, onProgress),
       );
-      if (isSent && scope.kind === 'backup') {
+      if (isComplete && result === 'sent') {
         // The file has been sent, so a failure here is not a failed backup.
-        await recordBackup(scope.profileId).catch((error: unknown) =>
+        await recordBackup().catch((error: unknown) =>
           logError('Saving lastBackupAt', error),
         );
+      } else if (isComplete && result === 'unknown') {
+        request.onUnconfirmedBackup?.();
       }
-      return isSent;
+      return result === 'sent';
     },
+
+    recordBackup,
 
     pickFile: () =>
       systemUi.runWithSystemUi(() => adapters.fileExchange.pickFile()),

@@ -156,6 +156,6 @@ export function createHistoryService(core: CoreServices): HistoryService {
         const path = `${directory}/${i18n.t('history.export.fileName')} ${lightFormat(now, 'yyyy-MM-dd')}.csv`;
         await fileStorage.writeText(path, csv);
         return { path, mime: 'text/csv' };
-      }),
+      }).then(result => result === 'sent'),
   };
 }

@@ -43,6 +43,6 @@ export function createPrintService(core: CoreServices): PrintService {
           targetPath: path,
         });
         return { path, mime: 'application/pdf' };
-      }),
+      }).then(result => result === 'sent'),
   };
 }

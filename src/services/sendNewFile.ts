@@ -1,3 +1,4 @@
+import type { SendResult } from '../adapters/fileExchange';
 import type { TemporaryFile } from '../domain/types';
 import { logError } from '../utils/logError';
 import type { CoreServices } from './coreServices';
@@ -22,29 +23,29 @@ export function removeTemporaryPath(
 
 /**
  * Runs `createFile` in a new temporary directory, then shares or saves the
- * result. False when the user cancelled or `signal` was aborted.
+ * result. An aborted `signal` counts as `cancelled`.
  */
 export async function sendNewFile(
   core: CoreServices,
   { destination, signal }: SendRequest,
   createFile: (directory: string) => Promise<TemporaryFile>,
-): Promise<boolean> {
+): Promise<SendResult> {
   const { transfers } = core;
   const directory = await transfers.createTemporaryDirectory();
   let hasOpenedShareSheet = false;
   try {
     const file = await createFile(directory);
     if (signal?.aborted) {
-      return false;
+      return 'cancelled';
     }
     if (destination === 'save') {
-      return await transfers.saveFile(file);
+      return (await transfers.saveFile(file)) ? 'sent' : 'cancelled';
     }
-    const isShared = await transfers.shareFile(file);
+    const result = await transfers.shareFile(file);
     hasOpenedShareSheet = true;
-    return isShared;
+    return result;
   } finally {
-    // A recipient may still be reading the file, even when `isShared` is false.
+    // A recipient may still be reading the file, whatever the result.
     if (!hasOpenedShareSheet) {
       await removeTemporaryPath(core, directory);
     }

@@ -1,4 +1,5 @@
 import type { Adapters } from '../adapters';
+import type { SendResult } from '../adapters/fileExchange';
 import type { TemporaryFile } from '../domain/types';
 import { createId } from '../utils/createId';
 import type { SystemUiService } from './systemUiService';
@@ -9,8 +10,8 @@ export interface TransferService {
   createTemporaryDirectory(): Promise<string>;
   /** For launch only: a recipient may read a shared file long after sharing. */
   removeTemporaryDirectories(): Promise<void>;
-  /** Opens the share sheet. False unless a recipient confirmed the file. */
-  shareFile(file: TemporaryFile): Promise<boolean>;
+  /** Opens the share sheet. */
+  shareFile(file: TemporaryFile): Promise<SendResult>;
   /** Opens "Save to Files". False when the user cancelled. */
   saveFile(file: TemporaryFile): Promise<boolean>;
 }

@@ -4,9 +4,10 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { TemporaryFile } from '../../domain/types';
-import type { ExternalFile, FileExchange } from '../fileExchange';
+import type { ExternalFile, FileExchange, SendResult } from '../fileExchange';
 import { hasErrorCode } from './errorCode';
 import { fileStorage } from './fileStorage';
 import { getFileName, getFilePath, getFileUri, isFileUri } from './fileUri';
@@ -46,7 +47,7 @@ function copyExternalFile(
   return fileStorage.copyFile(source, targetPath);
 }
 
-async function shareFile({ path, mime }: TemporaryFile): Promise<boolean> {
+async function shareFile({ path, mime }: TemporaryFile): Promise<SendResult> {
   const { success } = await runModalController(() =>
     Share.open({
       url: getFileUri(path),
@@ -54,7 +55,12 @@ async function shareFile({ path, mime }: TemporaryFile): Promise<boolean> {
       failOnCancel: false,
     }),
   );
-  return success;
+  if (success) {
+    return 'sent';
+  }
+  // On Android `success` is the chosen app's activity result. The library's
+  // TargetChosenReceiver is not in its manifest, so the choice is never reported.
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 }
 
 async function saveFile({ path, mime }: TemporaryFile): Promise<boolean> {

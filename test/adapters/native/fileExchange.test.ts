@@ -83,10 +83,19 @@ describe('sharing', () => {
     });
   });
 
-  test.each([true, false])('returns a success of %s', async success => {
-    jest.mocked(Share.open).mockResolvedValue({ success, message: '' });
-    expect(await exchange.shareFile(BOARD_FILE)).toBe(success);
-  });
+  test.each([
+    ['android', true, 'sent'],
+    ['android', false, 'unknown'],
+    ['ios', true, 'sent'],
+    ['ios', false, 'cancelled'],
+  ] as const)(
+    'on %s, a success of %s means %s',
+    async (os, success, expectedResult) => {
+      setPlatform(os);
+      jest.mocked(Share.open).mockResolvedValue({ success, message: '' });
+      expect(await exchange.shareFile(BOARD_FILE)).toBe(expectedResult);
+    },
+  );
 });
 
 describe('saving', () => {
