@@ -15,6 +15,8 @@ const READY_FILE_NAME = 'ready';
  * advance, and the count is the number of missing ones. No method rejects.
  */
 export interface AttemptMarkers {
+  /** Creates the files unless they were created before. Needs free space. */
+  prepare(): Promise<void>;
   readCount(): Promise<number>;
   /** Has no effect when the count is `attemptCount` or more already. */
   raiseCount(attemptCount: number): Promise<void>;
@@ -32,7 +34,25 @@ export function createAttemptMarkers(fileStorage: FileStorage): AttemptMarkers {
     );
   }
 
+  async function createFiles(names: readonly string[]): Promise<void> {
+    for (const name of names) {
+      await fileStorage.createDirectory(directory);
+      await fileStorage.writeText(`${directory}/${name}`, '');
+    }
+  }
+
   return {
+    async prepare() {
+      try {
+        const missingNames = await listMissingNames();
+        if (missingNames.includes(READY_FILE_NAME)) {
+          await createFiles(missingNames);
+        }
+      } catch (error) {
+        logError('AttemptMarkers.prepare', error);
+      }
+    },
+
     async readCount() {
       try {
         const missingNames = await listMissingNames();
@@ -55,10 +75,7 @@ export function createAttemptMarkers(fileStorage: FileStorage): AttemptMarkers {
 
     async resetCount() {
       try {
-        for (const name of await listMissingNames()) {
-          await fileStorage.createDirectory(directory);
-          await fileStorage.writeText(`${directory}/${name}`, '');
-        }
+        await createFiles(await listMissingNames());
       } catch (error) {
         logError('AttemptMarkers.resetCount', error);
       }

@@ -54,7 +54,6 @@ export function createPasscodeService({
   async function saveState(state: AttemptState): Promise<void> {
     await settings.updateSettings(state);
     unsavedState = null;
-    await markers.resetCount();
   }
 
   async function saveOrRetainState(state: AttemptState): Promise<void> {
@@ -64,6 +63,13 @@ export function createPasscodeService({
       unsavedState = state;
       logError('saveState', error);
     }
+  }
+
+  /** The markers hold a count only while the database does not. */
+  function syncMarkers(): Promise<void> {
+    return unsavedState === null
+      ? markers.resetCount()
+      : markers.raiseCount(unsavedState.failedAttemptCount);
   }
 
   async function loadState(): Promise<{ state: AttemptState; now: number }> {
@@ -89,6 +95,7 @@ export function createPasscodeService({
       state.resetRequestedAt !== resetRequestedAt
     ) {
       await saveOrRetainState(state);
+      await syncMarkers();
     }
     return { state, now };
   }
@@ -105,10 +112,8 @@ export function createPasscodeService({
 
   async function createChallenge(): Promise<Challenge> {
     const { passcodeEnabled } = await settings.getSettings();
-    if ((await markers.readCount()) === 0) {
-      // Creates the markers for child mode, which `setPasscode` does not precede.
-      await markers.resetCount();
-    }
+    // In child mode no `setPasscode` has created them.
+    await markers.prepare();
     // The iOS keychain outlives an uninstall, so an entry alone means nothing.
     const hash = passcodeEnabled ? await readHash() : null;
     if (hash === null) {
@@ -130,7 +135,7 @@ export function createPasscodeService({
     await saveOrRetainState(addFailedAttempt(state, now));
     if (!isMatch()) {
       // Only a wrong code is marked, since a full device cannot undo a mark.
-      await markers.raiseCount(unsavedState?.failedAttemptCount ?? 0);
+      await syncMarkers();
       return 'rejected';
     }
     await saveOrRetainState(CLEARED_ATTEMPT_STATE);
@@ -159,6 +164,7 @@ export function createPasscodeService({
       await settings.updateSettings({ passcodeEnabled: true });
     }
     await saveOrRetainState(CLEARED_ATTEMPT_STATE);
+    await markers.resetCount();
   }
 
   async function disablePasscode(): Promise<void> {
@@ -191,6 +197,7 @@ export function createPasscodeService({
           ...state,
           resetRequestedAt: state.resetRequestedAt ?? now,
         });
+        await syncMarkers();
       }),
   };
 }

@@ -137,6 +137,26 @@ describe('with a passcode', () => {
     expect(storedCounts).toEqual([1, 0]);
   });
 
+  test.each([
+    ['opening the keypad', () => services.passcode.createChallenge()],
+    ['the right code', () => verifyCode(PASSCODE)],
+  ])('%s lists the attempt markers once', async (_name, runAction) => {
+    await services.passcode.getEntryStatus();
+    const listDirectory = jest.spyOn(phone.fileStorage, 'listDirectory');
+    await runAction();
+    expect(listDirectory).toHaveBeenCalledTimes(1);
+  });
+
+  test('a block from full storage does not return once it has ended and there is space', async () => {
+    phone.setStorageFull(true);
+    await enterWrongCodes(5);
+    phone.setStorageFull(false);
+    phone.clock.advance(60_000);
+    await getBlockRemainingMs();
+    await restartServices();
+    expect(await getBlockRemainingMs()).toBe(0);
+  });
+
   test('setting the clock back keeps the remaining block', async () => {
     await enterWrongCodes(5);
     phone.clock.advance(45_000);
