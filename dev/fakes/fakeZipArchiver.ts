@@ -8,17 +8,41 @@ import { type FakeFileStorage, getParentPath } from './fakeFileStorage';
 
 const END_RECORD_SIGNATURE = 0x06054b50;
 const END_RECORD_BYTES = 22;
+const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
+const ZIP64_LOCATOR_BYTES = 20;
 const CENTRAL_HEADER_BYTES = 46;
+
+/** A zip64 end record replaces the values of the plain one. */
+function locateCentralDirectory(view: DataView): {
+  entryCount: number;
+  startOffset: number;
+} {
+  let endOffset = view.byteLength - END_RECORD_BYTES;
+  while (view.getUint32(endOffset, true) !== END_RECORD_SIGNATURE) {
+    endOffset -= 1;
+  }
+  const locatorOffset = endOffset - ZIP64_LOCATOR_BYTES;
+  if (
+    locatorOffset >= 0 &&
+    view.getUint32(locatorOffset, true) === ZIP64_LOCATOR_SIGNATURE
+  ) {
+    const recordOffset = view.getUint32(locatorOffset + 8, true);
+    return {
+      entryCount: view.getUint32(recordOffset + 32, true),
+      startOffset: view.getUint32(recordOffset + 48, true),
+    };
+  }
+  return {
+    entryCount: view.getUint16(endOffset + 10, true),
+    startOffset: view.getUint32(endOffset + 16, true),
+  };
+}
 
 /** Reads the CRC-32 of each entry from the central directory; fflate checks none. */
 function readStoredChecksums(zip: Uint8Array): Set<number> {
   const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
-  let endOffset = zip.length - END_RECORD_BYTES;
-  while (view.getUint32(endOffset, true) !== END_RECORD_SIGNATURE) {
-    endOffset -= 1;
-  }
-  const entryCount = view.getUint16(endOffset + 10, true);
-  let offset = view.getUint32(endOffset + 16, true);
+  const { entryCount, startOffset } = locateCentralDirectory(view);
+  let offset = startOffset;
   const checksums = new Set<number>();
   for (let index = 0; index < entryCount; index += 1) {
     checksums.add(view.getInt32(offset + 16, true));
@@ -31,7 +55,7 @@ function readStoredChecksums(zip: Uint8Array): Set<number> {
 }
 
 /** The CRC-32 of `bytes` as a signed integer. */
-function computeChecksum(bytes: Uint8Array): number {
+export function computeChecksum(bytes: Uint8Array): number {
   const stream = new ZipPassThrough('');
   stream.ondata = () => undefined;
   stream.push(bytes, true);
