@@ -4,8 +4,8 @@ import type { BoardTemplate } from '../../src/domain/boardTemplate';
 import type { FeelingEntry } from '../../src/domain/types';
 import type { Services } from '../../src/services';
 import { createId } from '../../src/utils/createId';
+import { getDefaultNow } from './testPhone';
 
-const DEFAULT_NOW = Date.UTC(2027, 2, 10, 9);
 const BOARD_NAMES = { feelings: 'My feelings', scale: 'Check in' };
 
 type FeelingsBoardType = keyof typeof BOARD_NAMES;
@@ -17,7 +17,7 @@ export function createOldEntry(
   dayCount: number,
   fields: Partial<FeelingEntry> = {},
 ): Partial<FeelingEntry> {
-  return { ...fields, createdAt: subDays(DEFAULT_NOW, dayCount).getTime() };
+  return { ...fields, createdAt: subDays(getDefaultNow(), dayCount).getTime() };
 }
 
 export function buildFeelingsBoard(type: FeelingsBoardType): BoardTemplate {

@@ -9,11 +9,16 @@ import { installFakeTimers } from './time';
 export const SOUND_DURATION_MS = 500;
 
 export interface TestPhoneOptions {
-  /** The default is Wednesday 10 March 2027, 09:00 local time. */
+  /** Defaults to `getDefaultNow()`. */
   now?: number | Date;
 }
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
+
+/** Wednesday 10 March 2027, 09:00 in the current time zone. */
+export function getDefaultNow(): Date {
+  return new Date(2027, 2, 10, 9);
+}
 
 /** The file name behind the value of a `require()` call for a picture or sound. */
 export function getAssetName(asset: unknown): string {
@@ -40,7 +45,7 @@ function createJestHost(sqlJs: SqlJsStatic): FakeHost {
 
 /** A phone with a fresh install. Also installs Jest's fake timers and sets their time. */
 export async function createTestPhone({
-  now = new Date(2027, 2, 10, 9),
+  now = getDefaultNow(),
 }: TestPhoneOptions = {}): Promise<FakePhone> {
   sqlJsPromise ??= initSqlJs();
   const sqlJs = await sqlJsPromise;
