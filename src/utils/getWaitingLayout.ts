@@ -17,7 +17,7 @@ const HEADING_HEIGHT = 34;
 const CARD_CHROME_HEIGHT = 42;
 const PICTURE_WIDTH_RATIO = 0.64;
 const PICTURE_SIZES = { min: 36, max: 128 };
-const RING_SIZES = { min: 160, max: 520 };
+const RING_SIZES = { min: 160, shortMin: 112, max: 520 };
 const MIN_CARD_WIDTH = 84;
 
 function getColumnCount(
@@ -34,14 +34,22 @@ export function getWaitingLayout(
   layout: Layout,
   choiceCount: number,
 ): WaitingLayout {
-  const { height, cardScale, isShort, isWideLandscape: isSideBySide } = layout;
+  const {
+    height,
+    fontScale,
+    cardScale,
+    isShort,
+    isWideLandscape: isSideBySide,
+  } = layout;
   const freeHeight = height - (isShort ? SHORT_FRAME_HEIGHT : FRAME_HEIGHT);
   const columnWidth = isSideBySide ? layout.columnWidth : layout.contentWidth;
 
   const columnCount = getColumnCount(choiceCount, columnWidth, cardScale);
   const rowCount = Math.max(Math.ceil(choiceCount / columnCount), 1);
   const chromeHeight =
-    HEADING_HEIGHT + rowCount * CARD_CHROME_HEIGHT + (rowCount - 1) * CARD_GAP;
+    HEADING_HEIGHT * fontScale +
+    rowCount * CARD_CHROME_HEIGHT * cardScale +
+    (rowCount - 1) * CARD_GAP;
   const maxChoicesHeight = isSideBySide ? freeHeight : freeHeight / 2;
   const pictureSize = clampToInteger(
     Math.min(
@@ -58,7 +66,7 @@ export function getWaitingLayout(
     : freeHeight - choicesHeight - spacing.lg;
   const ringSize = clampToInteger(
     Math.min(ringHeight, columnWidth - spacing.lg),
-    RING_SIZES.min,
+    isShort ? RING_SIZES.shortMin : RING_SIZES.min,
     RING_SIZES.max,
   );
   return { isSideBySide, ringSize, columnCount, pictureSize };

@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import {
   createThemedStyles,
+  fontScales,
+  MAX_FONT_SCALE,
   radii,
   spacing,
   touchTargets,
@@ -30,7 +33,9 @@ export function Banner({
 }: BannerProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, isShort } = useLayout();
+  // In a short window, larger text would push the screen's content out of view.
+  const maxFontScale = isShort ? fontScales.md : MAX_FONT_SCALE;
   return (
     <View
       collapsable={false}
@@ -44,7 +49,11 @@ export function Banner({
           color={tone === 'error' ? colors.danger : colors.text}
           size={20}
         />
-        <AppText variant="caption" style={styles.message}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.message}
+        >
           {message}
         </AppText>
       </View>
@@ -57,6 +66,7 @@ export function Banner({
         >
           <AppText
             variant="captionStrong"
+            maxFontSizeMultiplier={maxFontScale}
             align="center"
             style={styles.actionLabel}
           >

@@ -45,6 +45,7 @@ export function Dialog({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
+          isShort && styles.shortContent,
           footer ? styles.contentAboveFooter : null,
         ]}
       >
@@ -80,6 +81,11 @@ export function Dialog({
 
 const useStyles = createThemedStyles(colors => ({
   content: { gap: spacing.md, padding: spacing.lg },
+  shortContent: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
   contentAboveFooter: { paddingBottom: spacing.xs },
   footer: { padding: spacing.lg, paddingTop: CARD_GAP },
   texts: { gap: spacing.sm, marginBottom: spacing.xs },

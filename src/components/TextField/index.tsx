@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { countCharacters } from '../../domain/text';
+import { useLayout } from '../../hooks/useLayout';
 import { recordActivity } from '../../store/activityStore';
 import {
   createThemedStyles,
@@ -29,6 +30,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
 }
 
 const COUNTER_THRESHOLD = 0.75;
+const MIN_MULTILINE_HEIGHT = 96;
 
 export function TextField({
   label,
@@ -39,6 +41,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const { isShort } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCharacters(value.trim());
 
@@ -80,6 +83,7 @@ export function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
+          inputProps.multiline && isShort && styles.shortMultiline,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -116,9 +120,13 @@ const useStyles = createThemedStyles(colors => ({
   multiline: {
     lineHeight: typography.body.lineHeight,
     maxHeight: 160,
-    minHeight: 96,
+    minHeight: MIN_MULTILINE_HEIGHT,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
+  },
+  shortMultiline: {
+    maxHeight: MIN_MULTILINE_HEIGHT,
+    paddingVertical: spacing.xs,
   },
   focused: {
     borderColor: colors.text,
