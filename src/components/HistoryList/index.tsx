@@ -1,7 +1,9 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import type { DayGroup } from '../../domain/feelingPeriods';
+import type { FeelingEntry } from '../../domain/types';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useHeaderCompensation } from '../../hooks/useHeaderCompensation';
 import { useEntryDeletion } from '../../hooks/useHistoryDeletion';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
@@ -32,6 +34,10 @@ export function HistoryList({
   const uses24HourClock = useServices().adapters.device.uses24HourClock();
   const deleteEntry = useEntryDeletion();
   const contentStyle = [styles.content, { paddingBottom: useBottomInset() }];
+  const list = useRef<SectionList<FeelingEntry, { dayStart: number }>>(null);
+  const { onScroll, onHeaderLayout } = useHeaderCompensation(y =>
+    list.current?.getScrollResponder()?.scrollTo({ y, animated: false }),
+  );
   const sections = useMemo(
     () =>
       days.map(({ dayStart, entries }) => ({
@@ -53,10 +59,13 @@ export function HistoryList({
         </ScrollView>
       )}
       <SectionList
+        ref={list}
         testID="history-list"
         sections={sections}
         ListHeaderComponent={
-          isWide ? null : <View style={styles.summary}>{summary}</View>
+          <View onLayout={onHeaderLayout}>
+            {!isWide && <View style={styles.summary}>{summary}</View>}
+          </View>
         }
         renderSectionHeader={({ section }) => (
           <View style={styles.dayHeading}>
@@ -73,6 +82,7 @@ export function HistoryList({
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
         windowSize={5}
+        onScroll={onScroll}
         onEndReached={onEndReached}
         style={styles.fill}
         contentContainerStyle={contentStyle}

@@ -23,6 +23,7 @@ import { SearchField } from '../SearchField';
 import { Skeleton } from '../Skeleton';
 import { CategoryFilter, getFilterName } from './CategoryFilter';
 import { EmptyLibrary } from './EmptyLibrary';
+import { useScrollAnchor } from './useScrollAnchor';
 
 interface LibraryGridProps {
   isStockOnly?: boolean;
@@ -87,6 +88,7 @@ export function LibraryGrid({
       }),
     [columnCount, filter, isStockOnly, ownItems, searchText],
   );
+  const anchorProps = useScrollAnchor(rows, columnCount);
 
   function renderRow(row: LibraryRow): ReactNode {
     if (row.kind === 'heading') {
@@ -149,6 +151,7 @@ export function LibraryGrid({
       <FlatList
         // A new key starts each result at the top.
         key={`${filter}:${searchText}`}
+        {...anchorProps}
         data={rows}
         renderItem={({ item }) => (
           <View style={styles.row}>{renderRow(item)}</View>

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useHeaderCompensation } from '../../hooks/useHeaderCompensation';
 import { useLayout } from '../../hooks/useLayout';
 import { CARD_GAP, spacing } from '../../theme';
 import { Screen } from '../Screen';
@@ -27,6 +28,10 @@ export function SummaryScreen<Item>({
 }: SummaryScreenProps<Item>): ReactNode {
   const { isWide } = useLayout();
   const bottomPadding = { paddingBottom: useBottomInset() };
+  const list = useRef<FlatList<Item>>(null);
+  const { onScroll, onHeaderLayout } = useHeaderCompensation(offset =>
+    list.current?.scrollToOffset({ offset, animated: false }),
+  );
 
   return (
     <Screen header={header} footer={!isWide && actions}>
@@ -56,16 +61,21 @@ export function SummaryScreen<Item>({
         )}
         <View style={styles.column}>
           <FlatList
+            ref={list}
             tabIndex={0}
             data={items}
             initialNumToRender={8}
             windowSize={5}
+            onScroll={onScroll}
             contentContainerStyle={[
               styles.list,
               isWide && [styles.secondColumnContent, bottomPadding],
             ]}
             ListHeaderComponent={
-              <View style={[styles.stack, styles.listHeader]}>
+              <View
+                onLayout={onHeaderLayout}
+                style={[styles.stack, styles.listHeader]}
+              >
                 {!isWide && summary}
                 {listHeader}
               </View>

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { format } from 'date-fns/format';
+import { subDays } from 'date-fns/subDays';
+import type { Locator, Page } from 'playwright-core';
+import { findControl, pressControls } from './support/controls';
+import { openPreview } from './support/openPreview';
+import { loadSampleBoards, waitUntilIdle } from './support/previewPage';
+import { openSchedule } from './support/seedSchedule';
+
+const PORTRAIT = { width: 360, height: 740 };
+const LANDSCAPE = { width: 844, height: 390 };
+const SCROLL_STEP = 300;
+const MAX_SCROLL_COUNT = 60;
+/** Longer than the delay between a list's render batches. */
+const SCROLL_DELAY_MS = 150;
+const ROTATION_DELAY_MS = 2000;
+
+/** Scrolls every scroll view until `row` is rendered, and aligns it with the top. */
+async function scrollToRow(page: Page, row: Locator): Promise<void> {
+  await waitUntilIdle(page);
+  for (
+    let scrollCount = 0;
+    scrollCount < MAX_SCROLL_COUNT && (await row.count()) === 0;
+    scrollCount += 1
+  ) {
+    // After a wheel event, headless Chromium withholds the idle callbacks that render a list's rows.
+    await page.evaluate(
+      step =>
+        document.querySelectorAll('div').forEach(element => {
+          if (getComputedStyle(element).overflowY === 'auto') {
+            element.scrollTop += step;
+          }
+        }),
+      SCROLL_STEP,
+    );
+    await page.waitForTimeout(SCROLL_DELAY_MS);
+  }
+  // The first alignment can stop at the end of the rendered rows.
+  for (let attemptCount = 0; attemptCount < 3; attemptCount += 1) {
+    await row.evaluate(element => element.scrollIntoView());
+    await page.waitForTimeout(SCROLL_DELAY_MS);
+  }
+}
+
+/** Clipping by scroll views counts. */
+function isInView(row: Locator): Promise<boolean> {
+  return row.evaluate(
+    element =>
+      new Promise<boolean>(resolve =>
+        new IntersectionObserver(([entry]) =>
+          resolve(entry?.isIntersecting === true),
+        ).observe(element),
+      ),
+  );
+}
+
+/** Each function opens a long list and returns a row far down in it. */
+const LISTS: Record<string, (page: Page) => Promise<Locator>> = {
+  async 'the Library'(page) {
+    await pressControls(page, 'Library');
+    return findControl(page, 'Sunscreen');
+  },
+  async History(page) {
+    await loadSampleBoards(page);
+    await pressControls(page, 'History');
+    return page.getByRole('heading', {
+      name: format(subDays(Date.now(), 6), 'EEEE, MMMM d'),
+    });
+  },
+  async 'the Board Editor'(page) {
+    const labels = Array.from(
+      { length: 30 },
+      (_, index) => `Step ${index + 1}`,
+    );
+    await openSchedule(page, { name: 'Long day', labels });
+    await pressControls(page, 'Back', 'Options for Long day', 'Edit');
+    return findControl(page, 'Step 20');
+  },
+};
+
+for (const [orientation, viewport, rotatedViewport] of [
+  ['landscape', PORTRAIT, LANDSCAPE],
+  ['portrait', LANDSCAPE, PORTRAIT],
+] as const) {
+  describe(`a rotation to ${orientation}`, () => {
+    for (const [listName, openList] of Object.entries(LISTS)) {
+      test(`keeps the top row of ${listName} in view`, async context => {
+        const page = await openPreview(context, { viewport });
+        const row = await openList(page);
+        // A phone's scroll views have no scroll anchoring.
+        await page.addStyleTag({ content: '* { overflow-anchor: none; }' });
+        await scrollToRow(page, row);
+
+        await page.setViewportSize(rotatedViewport);
+        await page.waitForTimeout(ROTATION_DELAY_MS);
+
+        assert.ok(await isInView(row));
+      });
+    }
+  });
+}
