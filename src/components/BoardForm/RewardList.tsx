@@ -50,13 +50,12 @@ export function RewardList({
           {...getRowContent(reward)}
           index={index}
           rowCount={rewards.length}
-          menuState={[
-            openMenu?.kind === 'row' && openMenu.rewardId === reward.id,
-            isOpen =>
-              onMenuChange(
-                isOpen ? { kind: 'row', rewardId: reward.id } : null,
-              ),
-          ]}
+          isMenuOpen={
+            openMenu?.kind === 'row' && openMenu.rewardId === reward.id
+          }
+          onMenuChange={isOpen =>
+            onMenuChange(isOpen ? { kind: 'row', rewardId: reward.id } : null)
+          }
           onMove={targetIndex =>
             setBoardItems('choice', moveElement(rewards, index, targetIndex))
           }

@@ -4,6 +4,7 @@ import {
   type RefObject,
   useCallback,
   useRef,
+  useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
@@ -16,6 +17,7 @@ import {
   DRAG_HANDLE_WIDTH,
   type RowContent,
   SortableRow,
+  type SortableRowProps,
 } from '../SortableRow';
 import { useDragCorrections } from './useDragCorrections';
 
@@ -45,6 +47,22 @@ const DRAG_SPRING = {
   energyThreshold: 1e-4,
 };
 
+/** Holds its menu's state, so that opening the menu renders no other row. */
+function SortableCell(
+  rowProps: Omit<SortableRowProps, 'isMenuOpen' | 'onMenuChange'>,
+): ReactNode {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <View style={styles.cell}>
+      <SortableRow
+        {...rowProps}
+        isMenuOpen={isMenuOpen}
+        onMenuChange={setIsMenuOpen}
+      />
+    </View>
+  );
+}
+
 /** Rows that are reordered by their handles or menus. Fills a `Screen` that does not scroll. */
 export function SortableList<Item extends { id: string }>({
   items,
@@ -63,18 +81,16 @@ export function SortableList<Item extends { id: string }>({
     ({ item, drag, isActive }: RenderItemParams<Item>): ReactNode => {
       const index = items.indexOf(item);
       return (
-        <View style={styles.cell}>
-          <SortableRow
-            {...getRowContent(item)}
-            index={index}
-            rowCount={items.length}
-            isDragging={isActive}
-            onDragStart={drag}
-            onMove={targetIndex =>
-              onReorder(moveElement(items, index, targetIndex))
-            }
-          />
-        </View>
+        <SortableCell
+          {...getRowContent(item)}
+          index={index}
+          rowCount={items.length}
+          isDragging={isActive}
+          onDragStart={drag}
+          onMove={targetIndex =>
+            onReorder(moveElement(items, index, targetIndex))
+          }
+        />
       );
     },
     [items, getRowContent, onReorder],

@@ -3,7 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -40,15 +40,15 @@ export interface RowContent {
   onPress?(): void;
 }
 
-interface SortableRowProps extends RowContent {
+export interface SortableRowProps extends RowContent {
   index: number;
   rowCount: number;
   onMove(targetIndex: number): void;
   /** Without it the row has no drag handle. */
   onDragStart?(): void;
   isDragging?: boolean;
-  /** Replaces the row's own state, for a menu that must outlive the row. */
-  menuState?: [isOpen: boolean, setIsOpen: (isOpen: boolean) => void];
+  isMenuOpen: boolean;
+  onMenuChange(isOpen: boolean): void;
 }
 
 /** A card whose menu and accessibility actions move it within its list. */
@@ -63,15 +63,14 @@ export function SortableRow({
   onMove,
   onDragStart,
   isDragging = false,
-  menuState,
+  isMenuOpen,
+  onMenuChange,
 }: SortableRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { columnWidth, fontScale } = useLayout();
   const isStacked = columnWidth < MIN_INLINE_ROW_WIDTH * fontScale;
-  const ownMenuState = useState(false);
-  const [isMenuOpen, setIsMenuOpen] = menuState ?? ownMenuState;
 
   const menuActions = [
     index > 0 && {
@@ -113,7 +112,7 @@ export function SortableRow({
             .find(action => action.title === nativeEvent.actionName)
             ?.onPress()
         }
-        onPress={() => (onPress ? onPress() : setIsMenuOpen(true))}
+        onPress={() => (onPress ? onPress() : onMenuChange(true))}
         style={[
           styles.content,
           isStacked ? styles.stacked : styles.inline,
@@ -144,13 +143,13 @@ export function SortableRow({
         color="textSecondary"
         label={t('common.optionsFor', { name: title })}
         icon={EllipsisVertical}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={() => onMenuChange(true)}
       />
       {isMenuOpen && (
         <ActionSheet
           title={title}
           actions={menuActions}
-          onClose={() => setIsMenuOpen(false)}
+          onClose={() => onMenuChange(false)}
         />
       )}
     </View>
