@@ -6,6 +6,7 @@ import {
   openChromebook,
   openSampleBoards,
 } from './support/keyboard';
+import { seedPasscode } from './support/lock';
 import { waitUntilIdle } from './support/previewPage';
 
 test('the focused control has a visible ring', async context => {
@@ -39,4 +40,12 @@ test('closing a menu returns the focus to its button', async context => {
     await page.evaluate(() => document.activeElement.ariaLabel),
     'Options for Morning routine',
   );
+});
+
+test('Tab skips the keypad while a dialog covers it', async context => {
+  const page = await openChromebook(context);
+  await seedPasscode(page);
+  await activateControls(page, 'Unlock', 'Forgot passcode?');
+
+  await assert.rejects(focusControl(page, '5'), /did not reach/);
 });

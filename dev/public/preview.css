@@ -34,6 +34,11 @@ body,
   min-height: 0;
 }
 
+/* The counterpart of Android's OverlayFocusListener.kt. */
+#covered-overlay {
+  interactivity: inert;
+}
+
 .bundle-error {
   padding: 16px;
   font: 14px monospace;

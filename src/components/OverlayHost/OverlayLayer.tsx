@@ -8,13 +8,14 @@ interface OverlayLayerProps {
   children: ReactNode;
 }
 
-/** Android's OverlayFocusListener.kt blocks the keyboard focus by these ids. */
+/**
+ * React Native has no prop that blocks the keyboard focus for a subtree, so the
+ * host does it by these ids: OverlayFocusListener.kt, or the preview's stylesheet.
+ */
 const TOP_LAYER_PROPS = { nativeID: 'top-overlay' };
 const COVERED_LAYER_PROPS = {
   nativeID: 'covered-overlay',
   'aria-hidden': true,
-  // The browser preview's counterpart of the listener. The phone ignores it.
-  inert: true,
 };
 
 /** A covered layer stays visible, but takes no touch, key or screen reader focus. */
