@@ -24,6 +24,8 @@ const WRITE_PATTERN =
 export class FakeDatabase extends WriteFaults {
   /** While true, `openDriver` rejects. */
   isUnreadable = false;
+  /** A statement that matches this pattern never settles. */
+  stalledSqlPattern: RegExp | null = null;
   /** Reports the modifying statements of each committed transaction that changed the file. */
   readonly commits = new Emitter<SqlStatement[]>();
   private sqlite: Database;
@@ -51,6 +53,9 @@ export class FakeDatabase extends WriteFaults {
     let isClosed = false;
     const driver: SqlDriver = {
       execute: async (sql, parameters = []) => {
+        if (this.stalledSqlPattern?.test(sql)) {
+          return new Promise(() => undefined);
+        }
         while (this.transaction !== null && this.transaction.owner !== driver) {
           await this.transactionMutex.waitForUnlock();
         }

@@ -8,11 +8,10 @@ import {
 } from '../../support/previewPage';
 import type { Scene } from '../../support/scenes';
 
-/** Another connection's open transaction makes each of the app's queries wait. */
 function stallQueries(page: Page): Promise<unknown> {
-  return controlPhone(page, async ({ database }) =>
-    (await database.openDriver()).execute('BEGIN'),
-  );
+  return controlPhone(page, ({ database }) => {
+    database.stalledSqlPattern = /board_items|feeling_entries|library_items/;
+  });
 }
 
 function failQueries(page: Page): Promise<unknown> {
@@ -46,14 +45,34 @@ const queryScenes = Object.entries(SCREEN_BUTTONS).flatMap(
     })),
 );
 
-export const scenes: Scene[] = [
-  ...queryScenes,
-  {
-    name: 'state-home-error',
+/** The launch loads the current child's boards, so Home's states need another child. */
+const homeScenes = Object.entries(FAULTS).map(
+  ([stateName, causeFault]): Scene => ({
+    name: `state-home-${stateName}`,
     async prepare(page) {
       await seedPreview(page, ({ createSampleChild }) => createSampleChild());
-      await failQueries(page);
+      await causeFault(page);
       await pressControls(page, /^Switch child/, 'Sam');
+    },
+  }),
+);
+
+export const scenes: Scene[] = [
+  ...queryScenes,
+  ...homeScenes,
+  {
+    name: 'state-launch-loading',
+    // A stall does not survive a reload, so it is set before the retry of a failed launch.
+    async prepare(page) {
+      await controlPhone(page, ({ database }) => {
+        database.isUnreadable = true;
+      });
+      await reloadPreview(page);
+      await controlPhone(page, ({ database }) => {
+        database.isUnreadable = false;
+        database.stalledSqlPattern = /./;
+      });
+      await pressControls(page, 'Retry');
     },
   },
   {
