@@ -126,6 +126,11 @@ export const scenes: Scene[] = [
       }),
   },
   {
+    name: 'waiting-ready-made',
+    prepare: page =>
+      pressControls(page, 'New board', 'Waiting room', 'Use this board'),
+  },
+  {
     name: 'waiting-duration',
     prepare: async page => {
       await openWaitingBoard(page);

@@ -24,7 +24,8 @@ interface PictureCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const MEDIUM_PICTURE_SIZE = 56;
+/** The card of a smaller picture is too narrow for a ten-letter word in the `label` variant. */
+const MEDIUM_PICTURE_SIZE = 72;
 const LARGE_PICTURE_SIZE = 120;
 
 function getLabelVariant(
