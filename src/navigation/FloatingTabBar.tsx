@@ -13,6 +13,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useIsLocked } from '../hooks/useLock';
 import {
   createThemedStyles,
+  fontScales,
   getCardStyle,
   radii,
   spacing,
@@ -75,7 +76,7 @@ export function FloatingTabBar({
               ) : (
                 <>
                   <Icon color={colors.text} size={22} />
-                  <AppText variant="tiny" maxFontSizeMultiplier={1.3}>
+                  <AppText variant="tiny" maxFontSizeMultiplier={fontScales.md}>
                     {t(`tabs.${name}`)}
                   </AppText>
                 </>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   type ColorName,
+  fontScales,
   MAX_FONT_SCALE,
   typography,
   useTheme,
@@ -17,7 +18,7 @@ interface AppTextProps extends TextProps {
 const MAX_HEADING_SCALES: Partial<Record<keyof typeof typography, number>> = {
   hero: 1.25,
   display: 1.4,
-  title: 1.5,
+  title: fontScales.lg,
   heading: 1.7,
 };
 

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { BoardSummary } from '../../domain/types';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
-import { CARD_GAP, spacing, touchTargets } from '../../theme';
+import { CARD_GAP, fontScales, spacing, touchTargets } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Skeleton } from '../Skeleton';
@@ -22,7 +22,6 @@ interface BoardGridProps extends BoardCardActions {
 }
 
 const MIN_CARD_WIDTH = 200;
-const LARGE_FONT_SCALE = 1.5;
 const CARD_TEXT_HEIGHT = 64;
 /** The app bar and the row with "New board". */
 const HEADER_HEIGHT = 132;
@@ -39,7 +38,7 @@ export function BoardGrid({
   const { contentWidth, height, fontScale, isShort, isWide } = useLayout();
   const paddingBottom = useBottomInset();
 
-  const minColumnCount = fontScale >= LARGE_FONT_SCALE && !isWide ? 1 : 2;
+  const minColumnCount = fontScale >= fontScales.lg && !isWide ? 1 : 2;
   const columnCount = Math.max(
     minColumnCount,
     Math.floor(contentWidth / (MIN_CARD_WIDTH * fontScale)),
