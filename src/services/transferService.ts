@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { Adapters } from '../adapters';
 import type { SendResult } from '../adapters/fileExchange';
 import type { TemporaryFile } from '../domain/types';
@@ -21,13 +22,17 @@ export function createTransferService(
   systemUi: SystemUiService,
 ): TransferService {
   const rootDirectory = `${fileStorage.cacheDirectory}/transfers`;
+  // Keeps a new directory out of a removal that is still running.
+  const mutex = new Mutex();
   return {
-    async createTemporaryDirectory() {
-      const directory = `${rootDirectory}/${createId()}`;
-      await fileStorage.createDirectory(directory);
-      return directory;
-    },
-    removeTemporaryDirectories: () => fileStorage.removePath(rootDirectory),
+    createTemporaryDirectory: () =>
+      mutex.runExclusive(async () => {
+        const directory = `${rootDirectory}/${createId()}`;
+        await fileStorage.createDirectory(directory);
+        return directory;
+      }),
+    removeTemporaryDirectories: () =>
+      mutex.runExclusive(() => fileStorage.removePath(rootDirectory)),
     shareFile: file =>
       systemUi.runWithSystemUi(() => fileExchange.shareFile(file)),
     saveFile: file =>

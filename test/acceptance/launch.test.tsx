@@ -42,6 +42,17 @@ test('a media file without a row is swept after launch', async () => {
   expect(app.phone.fileStorage.listFiles('/data/media')).toEqual([]);
 });
 
+test('Home does not wait for the removal of old exports', async () => {
+  const app = await renderWithBoards(buildSchedule());
+  jest
+    .spyOn(app.phone.fileStorage, 'removePath')
+    .mockReturnValue(new Promise(() => {}));
+
+  await app.restartApp();
+
+  expect(queryButton('Morning')).toBeOnTheScreen();
+});
+
 test('boards open when storage is full', async () => {
   const app = await renderWithBoards(buildSchedule({ resetPolicy: 'daily' }));
   app.phone.setStorageFull(true);

@@ -2,9 +2,21 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '../../adapters';
 import { openServices, type Services } from '../../services';
 import { useThemeStore } from '../../store/themeStore';
-import { logError } from '../../utils/logError';
+import { logError, runDetached } from '../../utils/logError';
 import { getPagedBoardsQuery } from './boardQueries';
 import { profileKeys, settingsKeys } from './queryKeys';
+
+/** Removes what the previous run left. Later writes and exports queue behind it. */
+function startCleanup({ database, transfers }: Services): void {
+  runDetached(
+    'releaseOrphanedMedia',
+    database.write(({ drafts }) => drafts.releaseOrphanedMedia()),
+  );
+  runDetached(
+    'removeTemporaryDirectories',
+    transfers.removeTemporaryDirectories(),
+  );
+}
 
 /** Opens the services and loads what the first frame needs. */
 export async function launchApp(
@@ -23,20 +35,15 @@ export async function launchApp(
       queryFn: services.profiles.listProfiles,
       gcTime: Infinity,
     }),
-    // Boards must stay usable on a full device, so these failures do not stop the launch.
+    // Boards must stay usable on a full device, so this failure does not stop the launch.
     services.schedules
       .applyDailyResets()
       .catch((error: unknown) => logError('applyDailyResets', error)),
-    services.database
-      .write(({ drafts }) => drafts.releaseOrphanedMedia())
-      .catch((error: unknown) => logError('releaseOrphanedMedia', error)),
-    services.transfers
-      .removeTemporaryDirectories()
-      .catch((error: unknown) => logError('removeTemporaryDirectories', error)),
   ]);
   await queryClient.prefetchInfiniteQuery(
     getPagedBoardsQuery(services.boards, settings.currentProfileId),
   );
   useThemeStore.setState({ preference: settings.theme });
+  startCleanup(services);
   return services;
 }
