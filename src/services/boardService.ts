@@ -135,11 +135,7 @@ export function createBoardService(
       }),
 
     reorderBoards: boardIds =>
-      database.write(async ({ boards }) => {
-        for (const [sortIndex, boardId] of boardIds.entries()) {
-          await boards.update(boardId, { sortIndex });
-        }
-      }),
+      database.write(({ boards }) => boards.updateOrder(boardIds)),
 
     async deleteBoard(boardId) {
       await database.write(({ boards }) => boards.delete(boardId));

@@ -17,6 +17,8 @@ export interface BoardRepository {
   getNextSortIndex(profileId: string): Promise<number>;
   insert(boards: readonly Board[]): Promise<void>;
   update(id: string, changes: Partial<Board>): Promise<void>;
+  /** Sets each board's `sortIndex` to its index in `ids`. */
+  updateOrder(ids: readonly string[]): Promise<void>;
   /** Cascades to the board's items, timer and history. */
   delete(id: string): Promise<void>;
 }
@@ -85,6 +87,12 @@ export function createBoardRepository(driver: SqlDriver): BoardRepository {
     },
     insert: table.insert,
     update: (id, changes) => table.update(changes, 'WHERE id = ?', [id]),
+    async updateOrder(ids) {
+      await driver.execute(
+        'UPDATE boards SET sortIndex = ids.key FROM json_each(?) AS ids WHERE boards.id = ids.value',
+        [JSON.stringify(ids)],
+      );
+    },
     delete: id => table.delete('WHERE id = ?', [id]),
   };
 }
