@@ -44,9 +44,10 @@ const sizeLevels = z.union([z.literal(3), z.literal(5)]);
 const durationSeconds = allowNull(
   z.number().int().min(MIN_DURATION_SECONDS).max(MAX_DURATION_SECONDS),
 );
+// `.datetime()` would compile this pattern again for each value.
 const datetime = z
   .string()
-  .datetime({ local: true, offset: true })
+  .regex(z.datetimeRegex({ local: true, offset: true }), 'Invalid datetime')
   .transform(text => Date.parse(text))
   .pipe(z.number());
 const itemContent = { label, imageId: optionalId, audioId: optionalId };
