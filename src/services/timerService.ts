@@ -9,7 +9,7 @@ import {
   startTimer,
   type TimerTarget,
 } from '../domain/waitTimer';
-import { logError } from '../utils/logError';
+import { logError, runDetached } from '../utils/logError';
 import type { CaptureService } from './captureService';
 import type { CoreServices } from './coreServices';
 import { createNotificationRegistry } from './timer/notificationRegistry';
@@ -58,10 +58,10 @@ export function createTimerService(
   const notifications = createNotificationRegistry(notificationScheduler);
   const storage = createTimerStorage(core.database);
   const reconcileTimers = createTimerReconciler(core, {
-    alerts,
     notifications,
     storage,
     publishTimers: timers => store.setState({ timers }),
+    onFinish: timers => runDetached('ensureSound', ensureSound(timers)),
   });
 
   function getTimers(): readonly WaitTimer[] {
@@ -72,6 +72,27 @@ export function createTimerService(
     return mutex
       .runExclusive(reconcileTimers)
       .catch((error: unknown) => logError('reconcileTimers', error));
+  }
+
+  /** Plays the sound of those `finishedTimers` whose notification has not. */
+  async function ensureSound(finishedTimers: WaitTimer[]): Promise<void> {
+    // Outside the mutex, because iOS can take seconds to answer.
+    const silentTimers = await alerts.findSilentTimers(finishedTimers);
+    await mutex.runExclusive(async () => {
+      const undismissedTimers = getTimers().filter(
+        ({ boardId, state }) =>
+          state === 'finished' &&
+          silentTimers.some(timer => timer.boardId === boardId),
+      );
+      if (undismissedTimers.length > 0) {
+        await alerts.playFinishAlert(undismissedTimers);
+      }
+      // Makes `reconcile` cancel a notification that could still sound.
+      for (const timer of undismissedTimers) {
+        storage.stageTimer({ ...timer, notificationId: null });
+      }
+    });
+    await reconcile();
   }
 
   async function changeTimer(

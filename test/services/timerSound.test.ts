@@ -181,12 +181,21 @@ describe('when the system takes 2 s to report a silent notification', () => {
     expect(driver.getTimer()?.state).toBe('finished');
   });
 
-  test('Done in that time stops the sound', async () => {
+  test('the sound follows', async () => {
+    await driver.advanceTime(2000);
+    expect(countSounds(driver.phone).inApp).toBe(1);
+  });
+
+  test('Done takes effect at once', async () => {
+    driver.services.timers.dismissFinish(driver.boardId);
+    await flushTasks();
+    expect(driver.getTimer()?.state).toBe('idle');
+  });
+
+  test('no sound starts after Done', async () => {
     driver.services.timers.dismissFinish(driver.boardId);
     await driver.advanceTime(5000);
-    expect(driver.phone.audioPlayer.playedNames).not.toContain(
-      'prompt_times_up.m4a',
-    );
+    expect(countSounds(driver.phone).inApp).toBe(0);
   });
 });
 

@@ -1,7 +1,7 @@
 import notifee, { type Event, EventType } from '@notifee/react-native';
 import { logError } from '../../utils/logError';
 import { reportPress } from './notificationPresses';
-import { recordIfSounded } from './soundedNotifications';
+import { recordOutcome } from './soundedNotifications';
 
 const FIRED_EVENT_TYPES = [
   EventType.DELIVERED,
@@ -16,8 +16,8 @@ async function handleEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) {
     reportPress(detail.notification);
   }
-  await recordIfSounded(detail.notification).catch((error: unknown) =>
-    logError('recordIfSounded', error),
+  await recordOutcome(detail.notification).catch((error: unknown) =>
+    logError('recordOutcome', error),
   );
 }
 

@@ -19,12 +19,9 @@ import type {
   TimerNotification,
 } from '../notificationScheduler';
 import { VIBRATION_PATTERN } from './device';
+import { getChannelId, isSoundAllowed } from './notificationChannel';
 import { subscribeToPresses } from './notificationPresses';
-import {
-  clearSoundRecord,
-  hasSounded,
-  isSoundAllowed,
-} from './soundedNotifications';
+import { clearOutcome, hasSounded } from './soundedNotifications';
 
 /** iOS reports a swipe only for a notification that has a registered category. */
 const IOS_CATEGORY_ID = 'timer';
@@ -33,11 +30,6 @@ type AndroidAlert = Pick<
   AndroidChannel,
   'importance' | 'sound' | 'vibrationPattern'
 >;
-
-/** A channel's sound is fixed at creation, so each sound has its own. */
-function getChannelId(sound: TimerSound): string {
-  return `timer_${sound}`;
-}
 
 /** Android 8+ reads these from the channel, Android 7 from the notification. */
 function getAndroidAlert(sound: TimerSound): AndroidAlert {
@@ -120,7 +112,7 @@ export const notificationScheduler: NotificationScheduler = {
     await notifee.requestPermission({ badge: false, carPlay: false });
   },
   async schedule(notification) {
-    await clearSoundRecord(notification.id);
+    await clearOutcome(notification.id);
     await notifee.setNotificationCategories([{ id: IOS_CATEGORY_ID }]);
     await notifee.createChannel({
       ...getAndroidAlert(notification.sound),
@@ -134,7 +126,7 @@ export const notificationScheduler: NotificationScheduler = {
   },
   async cancel(id) {
     await notifee.cancelNotification(id);
-    await clearSoundRecord(id);
+    await clearOutcome(id);
   },
   getPendingIds: () => notifee.getTriggerNotificationIds(),
   hasSounded,

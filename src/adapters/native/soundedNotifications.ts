@@ -1,68 +1,66 @@
-import notifee, {
-  AndroidImportance,
-  AuthorizationStatus,
-  IOSNotificationSetting,
-  type Notification,
-} from '@notifee/react-native';
+import notifee, { type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { fileStorage } from './fileStorage';
+import { isSoundAllowed } from './notificationChannel';
+
+const OUTCOMES = ['sounded', 'muted'] as const;
+type Outcome = (typeof OUTCOMES)[number];
 
 /** Notifee delays each iOS event by 1 s, and by 2 s during a launch. */
 const IOS_EVENT_TIMEOUT_MS = 2500;
-const MARKER_POLL_MS = 100;
+const POLL_INTERVAL_MS = 100;
 
-/** One empty file per id, because the process may end before the app opens. */
+/** By notification id. A full device cannot write the marker file. */
+const outcomes = new Map<string, Outcome>();
+
+/** Holds an empty `<id>.<outcome>` file, because the process may end before the app opens. */
 function getMarkerDirectory(): string {
   return `${fileStorage.cacheDirectory}/sounded-notifications`;
 }
 
-async function hasMarker(id: string): Promise<boolean> {
-  return (await fileStorage.listDirectory(getMarkerDirectory())).includes(id);
-}
-
-async function waitForMarker(id: string): Promise<boolean> {
-  for (let ms = 0; ms < IOS_EVENT_TIMEOUT_MS; ms += MARKER_POLL_MS) {
-    await new Promise<void>(resolve => setTimeout(resolve, MARKER_POLL_MS));
-    if (await hasMarker(id)) {
-      return true;
-    }
-  }
-  return false;
-}
-
-/** False when the app's notifications, or those of `channelId`, are off or muted. */
-export async function isSoundAllowed(channelId?: string): Promise<boolean> {
-  const { authorizationStatus, ios } = await notifee.getNotificationSettings();
-  const channel = channelId ? await notifee.getChannel(channelId) : null;
-  const importance = channel?.importance ?? AndroidImportance.DEFAULT;
+async function findOutcome(id: string): Promise<Outcome | undefined> {
+  const names = await fileStorage.listDirectory(getMarkerDirectory());
   return (
-    authorizationStatus === AuthorizationStatus.AUTHORIZED &&
-    ios.sound !== IOSNotificationSetting.DISABLED &&
-    importance >= AndroidImportance.DEFAULT
+    outcomes.get(id) ??
+    OUTCOMES.find(outcome => names.includes(`${id}.${outcome}`))
   );
 }
 
+async function waitForOutcome(id: string): Promise<Outcome | undefined> {
+  for (
+    let elapsedMs = 0;
+    elapsedMs < IOS_EVENT_TIMEOUT_MS && !outcomes.has(id);
+    elapsedMs += POLL_INTERVAL_MS
+  ) {
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  return outcomes.get(id);
+}
+
 /**
- * For a notification that was delivered, pressed or dismissed. Android reports
- * a delivery even when it shows nothing.
+ * For a notification that was delivered, pressed or dismissed. The first event
+ * counts, because the settings can change before the next. Android reports a
+ * delivery even when it shows nothing.
  */
-export async function recordIfSounded({
+export async function recordOutcome({
   id,
   android,
 }: Notification): Promise<void> {
-  // Rewriting a marker would remove it for a moment.
-  if (
-    id !== undefined &&
-    !(await hasMarker(id)) &&
-    (await isSoundAllowed(android?.channelId))
-  ) {
-    await fileStorage.createDirectory(getMarkerDirectory());
-    await fileStorage.writeText(`${getMarkerDirectory()}/${id}`, '');
+  if (id === undefined || (await findOutcome(id))) {
+    return;
   }
+  const isAllowed = await isSoundAllowed(android?.channelId);
+  const outcome = isAllowed ? 'sounded' : 'muted';
+  outcomes.set(id, outcome);
+  await fileStorage.createDirectory(getMarkerDirectory());
+  await fileStorage.writeText(`${getMarkerDirectory()}/${id}.${outcome}`, '');
 }
 
-export function clearSoundRecord(id: string): Promise<void> {
-  return fileStorage.removePath(`${getMarkerDirectory()}/${id}`);
+export async function clearOutcome(id: string): Promise<void> {
+  outcomes.delete(id);
+  for (const outcome of OUTCOMES) {
+    await fileStorage.removePath(`${getMarkerDirectory()}/${id}.${outcome}`);
+  }
 }
 
 export async function hasSounded(id: string): Promise<boolean> {
@@ -70,8 +68,9 @@ export async function hasSounded(id: string): Promise<boolean> {
   if ((await notifee.getTriggerNotificationIds()).includes(id)) {
     return false;
   }
-  if (await hasMarker(id)) {
-    return true;
+  const outcome = await findOutcome(id);
+  if (outcome) {
+    return outcome === 'sounded';
   }
   const displayed = (await notifee.getDisplayedNotifications()).find(
     candidate => candidate.id === id,
@@ -80,5 +79,9 @@ export async function hasSounded(id: string): Promise<boolean> {
     return isSoundAllowed(displayed.notification.android?.channelId);
   }
   // iOS reports no delivery in the background, and a press only after the app has resumed.
-  return Platform.OS === 'ios' && (await isSoundAllowed()) && waitForMarker(id);
+  return (
+    Platform.OS === 'ios' &&
+    (await isSoundAllowed()) &&
+    (await waitForOutcome(id)) === 'sounded'
+  );
 }

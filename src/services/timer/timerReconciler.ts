@@ -10,23 +10,23 @@ import {
 import type { CoreServices } from '../coreServices';
 import { readNotificationContent } from './notificationContent';
 import type { NotificationRegistry } from './notificationRegistry';
-import type { TimerAlertService } from './timerAlertService';
 import type { TimerStorage } from './timerStorage';
 
 interface ReconcilerDependencies {
-  alerts: TimerAlertService;
   notifications: NotificationRegistry;
   storage: TimerStorage;
   publishTimers(timers: WaitTimer[]): void;
+  /** Receives each timer once, as it finishes. */
+  onFinish(timers: WaitTimer[]): void;
 }
 
 /**
- * Returns the one function that finishes timers, plays their sound and derives
- * the notifications from them. The caller runs it one call at a time.
+ * Returns the one function that finishes timers and derives the notifications
+ * from them. The caller runs it one call at a time.
  */
 export function createTimerReconciler(
   { adapters: { appLifecycle, clock }, database }: CoreServices,
-  { alerts, notifications, storage, publishTimers }: ReconcilerDependencies,
+  { notifications, storage, publishTimers, onFinish }: ReconcilerDependencies,
 ): () => Promise<void> {
   function isForeground(): boolean {
     return appLifecycle.getState() === 'foreground';
@@ -74,26 +74,17 @@ export function createTimerReconciler(
 
   return async function reconcileTimers() {
     const storedTimers = await storage.listTimers();
-    const advancedTimers = storedTimers.map(advanceTimer);
-    // The finish shows at once, since `findSilentTimers` can be slow.
-    stageChanges(storedTimers, advancedTimers);
-
-    const silentTimers = await alerts.findSilentTimers(
-      advancedTimers.filter(
-        timer => timer.state === 'finished' && !storedTimers.includes(timer),
-      ),
+    const timers = storedTimers.map(advanceTimer);
+    stageChanges(storedTimers, timers);
+    const finishedTimers = timers.filter(
+      timer => timer.state === 'finished' && !storedTimers.includes(timer),
     );
-    // A finished timer keeps its notification only if that has sounded.
-    const timers = advancedTimers.map(timer =>
-      silentTimers.includes(timer) ? { ...timer, notificationId: null } : timer,
-    );
-    await cancelUnusedNotifications(timers);
-    if (silentTimers.length > 0) {
-      await alerts.playFinishAlert(silentTimers);
+    if (finishedTimers.length > 0) {
+      onFinish(finishedTimers);
     }
 
-    const scheduledTimers = await Promise.all(timers.map(scheduleNotification));
-    stageChanges(advancedTimers, scheduledTimers);
+    await cancelUnusedNotifications(timers);
+    stageChanges(timers, await Promise.all(timers.map(scheduleNotification)));
     await storage.flushStagedTimers();
   };
 }

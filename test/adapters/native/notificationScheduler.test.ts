@@ -137,10 +137,21 @@ describe('permissions', () => {
   ])('reports a %s Android channel as denied', async (_name, importance) => {
     const { native, scheduler } = loadNotifeeAdapter('android');
     native.getChannel.mockImplementation(async id =>
-      id === 'timer_harp' ? { importance } : null,
+      id === 'timer_harp' ? { importance, soundURI: 'harp' } : null,
     );
     expect((await scheduler.getPermissions('harp')).notifications).toBe(
       'denied',
+    );
+  });
+
+  test.each([
+    ['harp', 'denied'],
+    ['vibrate', 'granted'],
+  ])('reports a %s channel with no sound as %s', async (sound, expected) => {
+    const { native, scheduler } = loadNotifeeAdapter('android');
+    native.getChannel.mockResolvedValue({ importance: AndroidImportance.HIGH });
+    expect((await scheduler.getPermissions(sound)).notifications).toBe(
+      expected,
     );
   });
 

@@ -19,6 +19,11 @@ function createEvent(type: number) {
   return { type, detail: { notification: NOTIFICATION } };
 }
 
+/** Each load of the adapter has a new mock. */
+function getDisk() {
+  return require('./support/blobUtilMock').disk;
+}
+
 function putInTray() {
   adapter.native.getDisplayedNotifications.mockResolvedValue([
     { id: ID, notification: NOTIFICATION },
@@ -69,6 +74,32 @@ describe('on Android, a notification', () => {
     await deliverInBackground();
     putInTray();
     expect(await adapter.scheduler.hasSounded(ID)).toBe(false);
+  });
+
+  test('has not sounded when its channel was unmuted after the delivery', async () => {
+    adapter.native.getChannel.mockResolvedValueOnce({
+      importance: AndroidImportance.LOW,
+    });
+    await deliverInBackground();
+    putInTray();
+    await adapter.emitAndroidBackgroundEvent(createEvent(EventType.PRESS));
+    expect(await adapter.scheduler.hasSounded(ID)).toBe(false);
+  });
+
+  test('has sounded when an earlier process recorded its delivery', async () => {
+    await deliverInBackground();
+    const files = new Map(getDisk().files);
+    adapter = loadNotifeeAdapter('android');
+    getDisk().files = files;
+    expect(await adapter.scheduler.hasSounded(ID)).toBe(true);
+  });
+
+  test('has sounded when its marker cannot be written', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const { fs } = require('./support/blobUtilMock').blobUtil;
+    jest.spyOn(fs, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+    await deliverInBackground();
+    expect(await adapter.scheduler.hasSounded(ID)).toBe(true);
   });
 
   test('has not sounded once it is cancelled', async () => {

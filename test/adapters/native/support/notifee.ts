@@ -24,13 +24,11 @@ export function loadNotifeeAdapter(os: 'android' | 'ios') {
     cancelAllNotificationsWithIds: jest.fn().mockResolvedValue(undefined),
     getTriggerNotificationIds: jest.fn().mockResolvedValue([]),
     getInitialNotification: jest.fn().mockResolvedValue(null),
-    getNotificationSettings: jest
-      .fn()
-      .mockResolvedValue({
-        authorizationStatus: 1,
-        android: { alarm: 1 },
-        ios: { sound: 1 },
-      }),
+    getNotificationSettings: jest.fn().mockResolvedValue({
+      authorizationStatus: 1,
+      android: { alarm: 1 },
+      ios: { sound: 1 },
+    }),
   };
   NativeModules.NotifeeApiModule = native;
 
