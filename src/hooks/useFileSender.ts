@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SendResult } from '../adapters/fileExchange';
 import type { ProgressListener } from '../adapters/zipArchiver';
 import { ArchiveError } from '../domain/archive/archiveError';
-import type { ExportRequest } from '../services/archiveService';
-import type { Destination } from '../services/sendNewFile';
+import type { Destination, SendRequest } from '../services/sendNewFile';
 import { showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { settingsKeys } from './queries/queryKeys';
-import { useBackupConfirmation } from './useBackupConfirmation';
 import { useKeepAwake } from './useKeepAwake';
 import { useProgress } from './useProgress';
 
@@ -26,20 +25,19 @@ export interface FileSender {
  */
 export function useFileSender(
   sendFile: (
-    request: ExportRequest,
+    request: SendRequest,
     onProgress: ProgressListener,
-  ) => Promise<boolean>,
+  ) => Promise<SendResult>,
 ): FileSender {
   const { t } = useTranslation();
   const [progress, setProgress] = useProgress();
-  const requestBackupConfirmation = useBackupConfirmation();
   const abortController = useRef<AbortController | null>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (request: ExportRequest) => sendFile(request, setProgress),
-    onSuccess(isSent, { destination }) {
-      if (isSent) {
+    mutationFn: (request: SendRequest) => sendFile(request, setProgress),
+    onSuccess(result, { destination }) {
+      if (result === 'sent') {
         showToast(t(destination === 'share' ? 'share.shared' : 'share.saved'));
       }
     },
@@ -60,17 +58,8 @@ export function useFileSender(
     sendFile(destination) {
       if (abortController.current === null) {
         abortController.current = new AbortController();
-        const { signal } = abortController.current;
         setProgress(0);
-        mutate({
-          destination,
-          signal,
-          onUnconfirmedBackup() {
-            if (!signal.aborted) {
-              requestBackupConfirmation();
-            }
-          },
-        });
+        mutate({ destination, signal: abortController.current.signal });
       }
     },
     pendingDestination: isPending ? variables.destination : null,

@@ -1,4 +1,4 @@
-import type { ExternalFile } from '../adapters/fileExchange';
+import type { ExternalFile, SendResult } from '../adapters/fileExchange';
 import type { ProgressListener } from '../adapters/zipArchiver';
 import {
   type ArchiveSummary,
@@ -20,7 +20,7 @@ export interface ExportPreview {
   missingMedia: MissingMedia[];
 }
 
-export interface ExportRequest extends SendRequest {
+interface ExportRequest extends SendRequest {
   /** Called when only the adult knows whether a complete backup was sent. */
   onUnconfirmedBackup?(): void;
 }
@@ -29,12 +29,12 @@ export interface ExportRequest extends SendRequest {
 export interface ArchiveService {
   /** What `exportArchive` would write now. */
   previewExport(scope: ExportScope): Promise<ExportPreview>;
-  /** False unless the file is known to be sent. Rejects with `ArchiveError` past a size limit. */
+  /** Rejects with `ArchiveError` past a size limit. */
   exportArchive(
     scope: ExportScope,
     request: ExportRequest,
     onProgress?: ProgressListener,
-  ): Promise<boolean>;
+  ): Promise<SendResult>;
   /** Sets `lastBackupAt` to now. */
   recordBackup(): Promise<void>;
   /** Null when the user cancelled the picker. */
@@ -89,10 +89,14 @@ export function createArchiveService(core: CoreServices): ArchiveService {
         await recordBackup().catch((error: unknown) =>
           logError('Saving lastBackupAt', error),
         );
-      } else if (isComplete && result === 'unknown') {
+      } else if (
+        isComplete &&
+        result === 'unknown' &&
+        !request.signal?.aborted
+      ) {
         request.onUnconfirmedBackup?.();
       }
-      return result === 'sent';
+      return result;
     },
 
     recordBackup,

@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import type { SendResult } from '../adapters/fileExchange';
 import type { EntryCursor } from '../database/repositories/entryRepository';
 import {
   getWindow,
@@ -60,12 +61,12 @@ export interface HistoryService {
   saveNote(entryId: string, note: string): Promise<void>;
   deleteEntry(entryId: string): Promise<void>;
   deleteEntries(filter: HistoryFilter): Promise<void>;
-  /** A null `dayCount` exports every day. False when the user cancelled. */
+  /** A null `dayCount` exports every day. */
   exportCsv(
     filter: HistoryFilter,
     dayCount: number | null,
     request: SendRequest,
-  ): Promise<boolean>;
+  ): Promise<SendResult>;
 }
 
 export function createHistoryService(core: CoreServices): HistoryService {
@@ -156,6 +157,6 @@ export function createHistoryService(core: CoreServices): HistoryService {
         const path = `${directory}/${i18n.t('history.export.fileName')} ${lightFormat(now, 'yyyy-MM-dd')}.csv`;
         await fileStorage.writeText(path, csv);
         return { path, mime: 'text/csv' };
-      }).then(result => result === 'sent'),
+      }),
   };
 }

@@ -1,3 +1,4 @@
+import type { SendResult } from '../adapters/fileExchange';
 import { getSafeFileStem } from '../domain/fileName';
 import { PAPER_DIMENSIONS } from '../domain/print';
 import { i18n } from '../i18n';
@@ -7,8 +8,11 @@ import { renderPrintHtml } from './print/printTemplate';
 import { sendNewFile, type SendRequest } from './sendNewFile';
 
 export interface PrintService {
-  /** Renders a PDF, then shares or saves it. False when it was not sent. */
-  sendPdf(printDocument: PrintDocument, request: SendRequest): Promise<boolean>;
+  /** Renders a PDF, then shares or saves it. */
+  sendPdf(
+    printDocument: PrintDocument,
+    request: SendRequest,
+  ): Promise<SendResult>;
 }
 
 export function createPrintService(core: CoreServices): PrintService {
@@ -43,6 +47,6 @@ export function createPrintService(core: CoreServices): PrintService {
           targetPath: path,
         });
         return { path, mime: 'application/pdf' };
-      }).then(result => result === 'sent'),
+      }),
   };
 }

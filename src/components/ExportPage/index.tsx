@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useExportPreview } from '../../hooks/queries/archiveQueries';
+import { useBackupConfirmation } from '../../hooks/useBackupConfirmation';
 import { useFileSender } from '../../hooks/useFileSender';
 import { useServices } from '../../hooks/useServices';
 import type { ExportScope } from '../../services/archive/planExport';
@@ -45,8 +46,13 @@ export function ExportPage({
   const navigation = useNavigation();
   const { archives } = useServices();
   const { data: preview, isError, refetch } = useExportPreview(scope);
+  const onUnconfirmedBackup = useBackupConfirmation();
   const sender = useFileSender((request, onProgress) =>
-    archives.exportArchive(scope, request, onProgress),
+    archives.exportArchive(
+      scope,
+      { ...request, onUnconfirmedBackup },
+      onProgress,
+    ),
   );
   const section = scope.kind === 'board' ? 'share' : 'backup';
   const header = <AppBar title={t(`${section}.title`)} onBack={onBack} />;

@@ -30,11 +30,11 @@ export function HistoryExportSheet({
   const { filter, todayStart } = period;
   const [dayCount, setDayCount] = useState<number | null>(period.dayCount);
   const sender = useFileSender(async request => {
-    const isSent = await history.exportCsv(filter, dayCount, request);
-    if (isSent) {
+    const result = await history.exportCsv(filter, dayCount, request);
+    if (result === 'sent') {
       onClose();
     }
-    return isSent;
+    return result;
   });
   const source = board
     ? t('history.export.oneBoard', { name: board.name })

@@ -228,6 +228,19 @@ describe('lastBackupAt', () => {
     ).toBeNull();
   });
 
+  test('needs no confirmation after a backup of one child among several', async () => {
+    const { services, phone, samId } = await createFamily();
+    phone.fileExchange.isShareResultKnown = false;
+    const onUnconfirmedBackup = jest.fn();
+
+    await services.archives.exportArchive(
+      { kind: 'backup', profileId: samId },
+      { destination: 'share', onUnconfirmedBackup },
+    );
+
+    expect(onUnconfirmedBackup).not.toHaveBeenCalled();
+  });
+
   test('is set after a backup of the only child', async () => {
     const context = await openTestServices();
 
