@@ -16,7 +16,7 @@ const READY_FILE_NAME = 'ready';
  */
 export interface AttemptMarkers {
   /** Creates the files unless they were created before. Needs free space. */
-  prepare(): Promise<void>;
+  ensureFiles(): Promise<void>;
   readCount(): Promise<number>;
   /** Has no effect when the count is `attemptCount` or more already. */
   raiseCount(attemptCount: number): Promise<void>;
@@ -42,14 +42,14 @@ export function createAttemptMarkers(fileStorage: FileStorage): AttemptMarkers {
   }
 
   return {
-    async prepare() {
+    async ensureFiles() {
       try {
         const missingNames = await listMissingNames();
         if (missingNames.includes(READY_FILE_NAME)) {
           await createFiles(missingNames);
         }
       } catch (error) {
-        logError('AttemptMarkers.prepare', error);
+        logError('AttemptMarkers.ensureFiles', error);
       }
     },
 

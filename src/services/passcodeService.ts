@@ -113,7 +113,7 @@ export function createPasscodeService({
   async function createChallenge(): Promise<Challenge> {
     const { passcodeEnabled } = await settings.getSettings();
     // In child mode no `setPasscode` has created them.
-    await markers.prepare();
+    await markers.ensureFiles();
     // The iOS keychain outlives an uninstall, so an entry alone means nothing.
     const hash = passcodeEnabled ? await readHash() : null;
     if (hash === null) {
