@@ -5,7 +5,11 @@ import { subDays } from 'date-fns/subDays';
 import type { Locator, Page } from 'playwright-core';
 import { findControl, pressControls } from './support/controls';
 import { openPreview } from './support/openPreview';
-import { loadSampleBoards, waitUntilIdle } from './support/previewPage';
+import {
+  loadSampleBoards,
+  seedPreview,
+  waitUntilIdle,
+} from './support/previewPage';
 import { openSchedule } from './support/seedSchedule';
 
 const PORTRAIT = { width: 360, height: 740 };
@@ -55,8 +59,34 @@ function isInView(row: Locator): Promise<boolean> {
   );
 }
 
+function createBoards(page: Page): Promise<void> {
+  return seedPreview(
+    page,
+    async ({ services, profileId, getStarterTemplate }) => {
+      const { options, items } = getStarterTemplate('schedule', true);
+      for (let boardNumber = 1; boardNumber <= 40; boardNumber += 1) {
+        await services.boards.createBoard(profileId, {
+          options: { ...options, name: `Board ${boardNumber}` },
+          items,
+        });
+      }
+    },
+  );
+}
+
 /** Each function opens a long list and returns a row far down in it. */
 const LISTS: Record<string, (page: Page) => Promise<Locator>> = {
+  async Home(page) {
+    await createBoards(page);
+    return findControl(page, 'Board 25');
+  },
+  async 'Backup all'(page) {
+    await createBoards(page);
+    await pressControls(page, 'Settings', 'Backup all');
+    return page
+      .getByText('Board 25', { exact: true })
+      .filter({ visible: true });
+  },
   async 'the Library'(page) {
     await pressControls(page, 'Library');
     return findControl(page, 'Sunscreen');
@@ -100,3 +130,17 @@ for (const [orientation, viewport, rotatedViewport] of [
     }
   });
 }
+
+test('the Library starts at the top when a search is cleared after a rotation', async context => {
+  const page = await openPreview(context, { viewport: PORTRAIT });
+  await pressControls(page, 'Library');
+  await scrollToRow(page, findControl(page, 'Sunscreen'));
+  await page.getByRole('textbox').fill('zzzz');
+  await page.setViewportSize(LANDSCAPE);
+  await waitUntilIdle(page);
+
+  await pressControls(page, 'Clear search');
+  await page.waitForTimeout(ROTATION_DELAY_MS);
+
+  assert.equal(await findControl(page, 'Sunscreen').count(), 0);
+});

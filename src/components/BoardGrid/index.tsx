@@ -3,9 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { splitIntoChunks } from '../../domain/chunks';
 import type { BoardSummary } from '../../domain/types';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
+import { useScrollAnchor } from '../../hooks/useScrollAnchor';
 import { CARD_GAP, fontScales, spacing, touchTargets } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -25,6 +27,10 @@ const MIN_CARD_WIDTH = 200;
 const CARD_TEXT_HEIGHT = 64;
 /** The app bar and the row with "New board". */
 const HEADER_HEIGHT = 132;
+
+function getBoardIds(row: BoardSummary[]): string[] {
+  return row.map(({ id }) => id);
+}
 
 export function BoardGrid({
   boards,
@@ -51,8 +57,15 @@ export function BoardGrid({
     isShort ? 104 : 200,
   );
   const rowHeight = tileHeight + CARD_TEXT_HEIGHT;
+  // FlatList's own `numColumns` cannot change while it is mounted.
+  const rows = boards && splitIntoChunks(boards, columnCount);
+  const anchorProps = useScrollAnchor({
+    rows,
+    columnCount,
+    getContentIds: getBoardIds,
+  });
 
-  if (!boards) {
+  if (!rows) {
     return (
       <Skeleton columnCount={columnCount} rowCount={3} rowHeight={rowHeight} />
     );
@@ -76,10 +89,9 @@ export function BoardGrid({
   );
   return (
     <FlatList
-      // FlatList cannot change its column count while mounted.
-      key={columnCount}
-      data={boards}
-      numColumns={columnCount}
+      {...anchorProps}
+      data={rows}
+      keyExtractor={row => getBoardIds(row).join()}
       initialNumToRender={Math.round((height - HEADER_HEIGHT) / rowHeight)}
       maxToRenderPerBatch={4}
       windowSize={3}
@@ -96,16 +108,20 @@ export function BoardGrid({
           />
         )
       }
-      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      renderItem={({ item }) => (
-        <BoardCard
-          board={item}
-          width={cardWidth}
-          tileHeight={tileHeight}
-          isLocked={isLocked}
-          {...actions}
-        />
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map(board => (
+            <BoardCard
+              key={board.id}
+              board={board}
+              width={cardWidth}
+              tileHeight={tileHeight}
+              isLocked={isLocked}
+              {...actions}
+            />
+          ))}
+        </View>
       )}
     />
   );
@@ -127,5 +143,5 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.adult,
   },
   importButton: { alignSelf: 'center' },
-  row: { gap: CARD_GAP },
+  row: { flexDirection: 'row', gap: CARD_GAP },
 });

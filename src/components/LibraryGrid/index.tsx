@@ -11,6 +11,7 @@ import {
 import { useLibraryItems } from '../../hooks/queries/libraryQueries';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
+import { useScrollAnchor } from '../../hooks/useScrollAnchor';
 import { CARD_GAP, fontScales, getRowShare, spacing } from '../../theme';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { AppText } from '../AppText';
@@ -23,7 +24,6 @@ import { SearchField } from '../SearchField';
 import { Skeleton } from '../Skeleton';
 import { CategoryFilter, getFilterName } from './CategoryFilter';
 import { EmptyLibrary } from './EmptyLibrary';
-import { useScrollAnchor } from './useScrollAnchor';
 
 interface LibraryGridProps {
   isStockOnly?: boolean;
@@ -41,6 +41,10 @@ const MAX_PICTURE_SIZE = 88;
 const CARD_TEXT_HEIGHT = 56;
 /** The app bar and the search field. */
 const HEADER_HEIGHT = 128;
+
+function getContentIds(row: LibraryRow): string[] {
+  return row.kind === 'heading' ? [row.key] : row.entries.map(({ id }) => id);
+}
 
 /** Search, category tabs and a virtualized grid. Fills a `Screen` that does not scroll. */
 export function LibraryGrid({
@@ -88,7 +92,14 @@ export function LibraryGrid({
       }),
     [columnCount, filter, isStockOnly, ownItems, searchText],
   );
-  const anchorProps = useScrollAnchor(rows, columnCount);
+  // A new key starts each result at the top.
+  const listKey = `${filter}:${searchText}`;
+  const anchorProps = useScrollAnchor({
+    rows,
+    columnCount,
+    getContentIds,
+    listKey,
+  });
 
   function renderRow(row: LibraryRow): ReactNode {
     if (row.kind === 'heading') {
@@ -149,8 +160,7 @@ export function LibraryGrid({
     }
     return (
       <FlatList
-        // A new key starts each result at the top.
-        key={`${filter}:${searchText}`}
+        key={listKey}
         {...anchorProps}
         data={rows}
         renderItem={({ item }) => (

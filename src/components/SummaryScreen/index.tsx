@@ -65,7 +65,6 @@ export function SummaryScreen<Item>({
             tabIndex={0}
             data={items}
             initialNumToRender={8}
-            windowSize={5}
             onScroll={onScroll}
             contentContainerStyle={[
               styles.list,

@@ -1,29 +1,34 @@
 import { type RefObject, useCallback, useLayoutEffect, useRef } from 'react';
 import type { FlatList, FlatListProps, ViewToken } from 'react-native';
-import type { LibraryRow } from '../../domain/libraryRows';
 
-type AnchorProps = Pick<
-  FlatListProps<LibraryRow>,
+type AnchorProps<Row> = Pick<
+  FlatListProps<Row>,
   | 'onContentSizeChange'
   | 'onScrollBeginDrag'
   | 'onScrollToIndexFailed'
   | 'onViewableItemsChanged'
   | 'viewabilityConfig'
-> & { ref: RefObject<FlatList<LibraryRow> | null> };
+> & { ref: RefObject<FlatList<Row> | null> };
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
-/** The ids of a row's content, which do not depend on the column count. */
-function getContentIds(row: LibraryRow): string[] {
-  return row.kind === 'heading' ? [row.key] : row.entries.map(({ id }) => id);
+interface AnchorOptions<Row> {
+  rows: readonly Row[] | undefined;
+  columnCount: number;
+  /** The ids in a row, the same for any `columnCount`. Must be a stable function. */
+  getContentIds(row: Row): string[];
+  /** The list's `key`. A new one drops the anchor. */
+  listKey?: string;
 }
 
 /** `FlatList` props that keep the first visible card in view when `columnCount` changes. */
-export function useScrollAnchor(
-  rows: readonly LibraryRow[] | undefined,
-  columnCount: number,
-): AnchorProps {
-  const ref = useRef<FlatList<LibraryRow>>(null);
+export function useScrollAnchor<Row>({
+  rows,
+  columnCount,
+  getContentIds,
+  listKey,
+}: AnchorOptions<Row>): AnchorProps<Row> {
+  const ref = useRef<FlatList<Row>>(null);
   const anchorId = useRef<string | undefined>(undefined);
   const pendingId = useRef<string | undefined>(undefined);
 
@@ -31,17 +36,18 @@ export function useScrollAnchor(
     pendingId.current ??= anchorId.current;
   }, [columnCount]);
 
+  useLayoutEffect(() => {
+    anchorId.current = undefined;
+    pendingId.current = undefined;
+  }, [listKey]);
+
   const updateAnchor = useCallback(
-    ({
-      viewableItems: [first],
-    }: {
-      viewableItems: ViewToken<LibraryRow>[];
-    }) => {
+    ({ viewableItems: [first] }: { viewableItems: ViewToken<Row>[] }) => {
       if (first) {
         anchorId.current = getContentIds(first.item)[0];
       }
     },
-    [],
+    [getContentIds],
   );
 
   function scrollToPendingRow(): void {
