@@ -104,6 +104,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'backup-question',
+    async prepare(page) {
+      await loadFamily(page);
+      await openBackup(page);
+      await controlPhone(page, phone => {
+        phone.fileExchange.isShareResultKnown = false;
+      });
+      await pressControls(page, 'Share');
+      await page.getByText('Did you send the backup?').waitFor();
+    },
+  },
+  {
     name: 'backup-choose-child',
     async prepare(page) {
       await loadFamily(page);
