@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppBar } from '../components/AppBar';
 import { AppText } from '../components/AppText';
-import { BoardThumbnail } from '../components/BoardThumbnail';
 import { LoadError } from '../components/LoadError';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
 import { SortableList } from '../components/SortableList';
+import { SquareThumbnail } from '../components/SquareThumbnail';
 import type { BoardSummary } from '../domain/types';
 import { useAllBoards, useReorderBoards } from '../hooks/queries/boardQueries';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -56,12 +56,7 @@ export function ReorderBoardsScreen({
             title: name,
             details: [{ text: t(`boardTypes.${type}`) }],
             leading: (
-              <BoardThumbnail
-                type={type}
-                imageId={thumbnailId}
-                pictureSize={42}
-                style={styles.thumbnail}
-              />
+              <SquareThumbnail type={type} imageId={thumbnailId} size={54} />
             ),
           })}
         />
@@ -72,5 +67,4 @@ export function ReorderBoardsScreen({
 
 const styles = StyleSheet.create({
   hint: { marginBottom: spacing.md },
-  thumbnail: { height: 54, width: 54 },
 });

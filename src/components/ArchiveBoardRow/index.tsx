@@ -6,8 +6,8 @@ import { useServices } from '../../hooks/useServices';
 import { CARD_GAP, radii, spacing } from '../../theme';
 import { getProfileName } from '../../utils/getProfileName';
 import { AppText } from '../AppText';
-import { BoardThumbnail } from '../BoardThumbnail';
 import { Card } from '../Card';
+import { SquareThumbnail } from '../SquareThumbnail';
 
 interface ArchiveBoardRowProps {
   board: BoardPreview;
@@ -15,6 +15,8 @@ interface ArchiveBoardRowProps {
   photoPath?: string;
   isProfileVisible: boolean;
 }
+
+const THUMBNAIL_SIZE = 60;
 
 export function ArchiveBoardRow({
   board,
@@ -34,18 +36,17 @@ export function ArchiveBoardRow({
   return (
     <Card style={styles.card}>
       {photoPath === undefined ? (
-        <BoardThumbnail
+        <SquareThumbnail
           type={type}
           imageId={thumbnailId}
-          pictureSize={44}
-          style={styles.thumbnail}
+          size={THUMBNAIL_SIZE}
         />
       ) : (
         <Image
           aria-hidden
           source={{ uri: fileStorage.getFileUri(photoPath) }}
           resizeMethod="resize"
-          style={styles.thumbnail}
+          style={styles.photo}
         />
       )}
       <View style={styles.texts}>
@@ -65,6 +66,10 @@ const styles = StyleSheet.create({
     gap: CARD_GAP,
     padding: spacing.sm,
   },
-  thumbnail: { borderRadius: radii.md, height: 60, width: 60 },
+  photo: {
+    borderRadius: radii.md,
+    height: THUMBNAIL_SIZE,
+    width: THUMBNAIL_SIZE,
+  },
   texts: { flex: 1, gap: 2 },
 });

@@ -5,8 +5,8 @@ import {
   DEFAULT_FINISH_IMAGE_ID,
   DEFAULT_WAIT_IMAGE_ID,
 } from '../../domain/waitTimer';
-import { BoardThumbnail } from '../BoardThumbnail';
 import { Picture } from '../Picture';
+import { SquareThumbnail } from '../SquareThumbnail';
 
 export type ImageField = 'coverImageId' | 'waitImageId' | 'finishImageId';
 
@@ -14,7 +14,6 @@ const DEFAULT_IMAGE_IDS = {
   waitImageId: DEFAULT_WAIT_IMAGE_ID,
   finishImageId: DEFAULT_FINISH_IMAGE_ID,
 };
-const THUMBNAIL_PICTURE_RATIO = 0.75;
 
 interface BoardPictureProps {
   values: BoardValues;
@@ -29,11 +28,10 @@ export function BoardPicture({
   size,
 }: BoardPictureProps): ReactNode {
   return field === 'coverImageId' ? (
-    <BoardThumbnail
+    <SquareThumbnail
       type={options.type}
       imageId={getThumbnailId({ options, items: Object.values(items).flat() })}
-      pictureSize={size * THUMBNAIL_PICTURE_RATIO}
-      style={{ height: size, width: size }}
+      size={size}
     />
   ) : (
     <Picture

@@ -21,9 +21,9 @@ import {
 } from '../../theme';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
-import { BoardThumbnail } from '../BoardThumbnail';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { SquareThumbnail } from '../SquareThumbnail';
 
 interface ListFooterProps {
   values: BoardValues;
@@ -54,11 +54,10 @@ export function ListFooter({ values, role }: ListFooterProps): ReactNode {
         <View style={styles.empty}>
           {/* Larger text needs the whole width of the empty state. */}
           {fontScale <= fontScales.lg && (
-            <BoardThumbnail
+            <SquareThumbnail
               type={values.options.type}
               imageId={null}
-              pictureSize={44}
-              style={styles.thumbnail}
+              size={64}
             />
           )}
           <AppText
@@ -101,6 +100,5 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.md,
     padding: spacing.md,
   },
-  thumbnail: { height: 64, width: 64 },
   message: { flex: 1 },
 }));

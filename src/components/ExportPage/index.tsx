@@ -14,7 +14,6 @@ import { AppBar } from '../AppBar';
 import { AppText } from '../AppText';
 import { ArchiveBoardRow } from '../ArchiveBoardRow';
 import { ArchiveContents } from '../ArchiveContents';
-import { BoardThumbnail } from '../BoardThumbnail';
 import { Button } from '../Button';
 import { FileCard } from '../FileCard';
 import { Illustration } from '../Illustration';
@@ -23,6 +22,7 @@ import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { SendButtons } from '../SendButtons';
 import { Skeleton } from '../Skeleton';
+import { SquareThumbnail } from '../SquareThumbnail';
 import { StatusMessage } from '../StatusMessage';
 import { SummaryScreen } from '../SummaryScreen';
 import { MissingMediaNotice } from './MissingMediaNotice';
@@ -96,11 +96,10 @@ export function ExportPage({
     scope.kind === 'board' && board ? (
       <FileCard
         artwork={
-          <BoardThumbnail
+          <SquareThumbnail
             type={board.type}
             imageId={board.thumbnailId}
-            pictureSize={68}
-            style={styles.thumbnail}
+            size={96}
           />
         }
         title={board.name}
@@ -157,7 +156,6 @@ export function ExportPage({
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { height: 96, width: 96 },
   privacy: { flexDirection: 'row', gap: spacing.sm },
   privacyText: { flex: 1 },
 });

@@ -1,10 +1,9 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAllBoards } from '../../hooks/queries/boardQueries';
 import { ActionSheet } from '../ActionSheet';
-import { BoardThumbnail } from '../BoardThumbnail';
+import { SquareThumbnail } from '../SquareThumbnail';
 
 interface HistoryBoardSheetProps {
   /** Null stands for all boards. */
@@ -29,14 +28,7 @@ export function HistoryBoardSheet({
     .map(({ id, name, type, thumbnailId }) => ({
       kind: 'radio' as const,
       title: name,
-      leading: (
-        <BoardThumbnail
-          type={type}
-          imageId={thumbnailId}
-          pictureSize={30}
-          style={styles.thumbnail}
-        />
-      ),
+      leading: <SquareThumbnail type={type} imageId={thumbnailId} size={40} />,
       isChecked: id === boardId,
       onPress: () => onChange(id),
     }));
@@ -57,7 +49,3 @@ export function HistoryBoardSheet({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { height: 40, width: 40 },
-});
