@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  type StyleProp,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import {
   createThemedStyles,
