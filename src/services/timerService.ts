@@ -5,6 +5,7 @@ import type { Unsubscribe, WaitTimer } from '../domain/types';
 import {
   createIdleTimer,
   extendTimer,
+  getNotificationId,
   pauseTimer,
   startTimer,
   type TimerTarget,
@@ -79,17 +80,19 @@ export function createTimerService(
     // Outside the mutex, because iOS can take seconds to answer.
     const silentTimers = await alerts.findSilentTimers(finishedTimers);
     await mutex.runExclusive(async () => {
-      const undismissedTimers = getTimers().filter(
-        ({ boardId, state }) =>
-          state === 'finished' &&
-          silentTimers.some(timer => timer.boardId === boardId),
+      // An action may have dismissed or replaced a timer since.
+      const timers = (await storage.listTimers()).filter(
+        timer =>
+          timer.state === 'finished' &&
+          silentTimers.some(({ boardId }) => boardId === timer.boardId),
       );
-      if (undismissedTimers.length > 0) {
-        await alerts.playFinishAlert(undismissedTimers);
-      }
-      // Makes `reconcile` cancel a notification that could still sound.
-      for (const timer of undismissedTimers) {
+      for (const timer of timers) {
+        // A late alarm must not sound as well.
+        await notifications.cancel(getNotificationId(timer.boardId));
         storage.stageTimer({ ...timer, notificationId: null });
+      }
+      if (timers.length > 0) {
+        await alerts.playFinishAlert(timers);
       }
     });
     await reconcile();

@@ -186,6 +186,13 @@ describe('when the system takes 2 s to report a silent notification', () => {
     expect(countSounds(driver.phone).inApp).toBe(1);
   });
 
+  test('a kill in that time leaves the sound to the next launch', async () => {
+    jest.clearAllTimers();
+    await driver.restart();
+    await driver.advanceTime(2000);
+    expect(countSounds(driver.phone).inApp).toBe(1);
+  });
+
   test('Done takes effect at once', async () => {
     driver.services.timers.dismissFinish(driver.boardId);
     await flushTasks();
@@ -196,6 +203,52 @@ describe('when the system takes 2 s to report a silent notification', () => {
     driver.services.timers.dismissFinish(driver.boardId);
     await driver.advanceTime(5000);
     expect(countSounds(driver.phone).inApp).toBe(0);
+  });
+});
+
+describe('with slow database writes', () => {
+  const WRITE_DURATION_MS = 50;
+
+  function slowDownWrites() {
+    const { database } = driver.services;
+    const { write } = database;
+    jest.spyOn(database, 'write').mockImplementation(operation =>
+      write(async repositories => {
+        await new Promise(resolve => setTimeout(resolve, WRITE_DURATION_MS));
+        return operation(repositories);
+      }),
+    );
+  }
+
+  test('a cancelled timer stays idle', async () => {
+    await driver.start();
+    await driver.advanceTime(59_999);
+    slowDownWrites();
+    jest
+      .spyOn(driver.phone.notificationScheduler, 'hasSounded')
+      .mockImplementation(
+        () => new Promise(resolve => setTimeout(resolve, 10, false)),
+      );
+    await driver.advanceTime(1);
+
+    driver.services.timers.cancelTimer(driver.boardId);
+    await driver.advanceTime(5000);
+
+    expect(driver.getTimer()?.state).toBe('idle');
+  });
+
+  test('a late alarm that fires is the only sound', async () => {
+    await driver.start();
+    await driver.setLifecycleState('background');
+    jest.setSystemTime(Date.now() + 90_000);
+    slowDownWrites();
+    await driver.setLifecycleState('foreground');
+
+    driver.phone.notificationScheduler.fireDueNotifications();
+    await driver.advanceTime(5000);
+
+    const { inApp, notification } = countSounds(driver.phone);
+    expect(inApp + notification).toBe(1);
   });
 });
 

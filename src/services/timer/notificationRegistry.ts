@@ -16,6 +16,7 @@ import { logError } from '../../utils/logError';
 export interface NotificationRegistry {
   /** False when the system has no notification for about that time. */
   ensureScheduled(notification: TimerNotification): Promise<boolean>;
+  cancel(id: string): Promise<void>;
   /** Cancels every timer notification, pending or displayed, but `retainedIds`. */
   cancelOthers(retainedIds: ReadonlySet<string>): Promise<void>;
   /** Makes the next `ensureScheduled` of each id call the system again. */
@@ -75,6 +76,8 @@ export function createNotificationRegistry(
       }
       return isPreviousUsable;
     },
+
+    cancel: cancelNotification,
 
     async cancelOthers(retainedIds) {
       if (!hasReadPendingIds) {
