@@ -16,6 +16,11 @@ export function useProfileDraft(
   return useProfileDraftStore(drafts => drafts[getProfileDraftKey(profileId)]);
 }
 
+/** The store outlives an Android activity, so a launch can find drafts in it. */
+export function listProfileDraftKeys(): string[] {
+  return Object.keys(useProfileDraftStore.getState());
+}
+
 export function changeProfileDraft(
   profileId: string | null,
   changes: ProfileChanges,

@@ -46,6 +46,16 @@ describe('child profiles', () => {
     expect(screen.getByText('No boards yet')).toBeOnTheScreen();
   });
 
+  test("a new child's unsaved photo outlasts a new Android activity", async () => {
+    const app = await renderWithBoards(buildSchedule());
+    await pressButtons('Settings', 'Children', 'Add a child', 'Camera');
+
+    await app.recreateActivity();
+    await app.advanceTime(10_000);
+
+    expect(app.phone.fileStorage.listFiles('/data/media')).toHaveLength(1);
+  });
+
   test('a new child needs a name', async () => {
     const app = await renderApp();
 

@@ -39,6 +39,8 @@ export interface TestApp {
   killApp(): Promise<void>;
   /** Kills the process if it is running, and launches the app on the same phone. */
   restartApp(): Promise<void>;
+  /** Mounts the app again and keeps the stores, as a new Android activity does. */
+  recreateActivity(): Promise<void>;
   /** In the background no JS timer runs, as on Android; notifications still fire. */
   advanceTime(durationMs: number): Promise<void>;
   backgroundApp(): Promise<void>;
@@ -85,12 +87,17 @@ export async function renderApp(
     await settle();
   }
 
-  async function restartApp(): Promise<void> {
-    await killApp();
-    resetStores();
+  async function mountApp(): Promise<void> {
+    unmountApp?.();
     phone.appLifecycle.setState('foreground');
     unmountApp = render(<App adapters={phone.createAdapters()} />).unmount;
     await settle();
+  }
+
+  async function restartApp(): Promise<void> {
+    await killApp();
+    resetStores();
+    await mountApp();
   }
 
   observePhone(phone);
@@ -105,6 +112,7 @@ export async function renderApp(
     phone,
     killApp,
     restartApp,
+    recreateActivity: mountApp,
     advanceTime: durationMs => advanceTime(phone, durationMs),
     backgroundApp: () =>
       settle(() => phone.appLifecycle.setState('background')),

@@ -8,8 +8,8 @@ export interface DraftRepository {
   retainMedia(draftKey: DraftKey, mediaIds: readonly string[]): Promise<void>;
   /** Also releases the draft's media. */
   delete(draftKey: DraftKey): Promise<void>;
-  /** Releases media that was retained for a draft that was never saved. */
-  releaseOrphanedMedia(): Promise<void>;
+  /** Releases the media of each draft that is neither saved nor in `openDraftKeys`. */
+  releaseOrphanedMedia(openDraftKeys: readonly string[]): Promise<void>;
 }
 
 export function createDraftRepository(driver: SqlDriver): DraftRepository {
@@ -41,9 +41,12 @@ export function createDraftRepository(driver: SqlDriver): DraftRepository {
         draftKey,
       ]);
     },
-    async releaseOrphanedMedia() {
+    async releaseOrphanedMedia(openDraftKeys) {
       await driver.execute(
-        'DELETE FROM draft_media WHERE draftKey NOT IN (SELECT draftKey FROM drafts)',
+        `DELETE FROM draft_media WHERE draftKey NOT IN (
+          SELECT draftKey FROM drafts UNION SELECT value FROM json_each(?)
+        )`,
+        [JSON.stringify(openDraftKeys)],
       );
     },
   };

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '../../adapters';
 import { openServices, type Services } from '../../services';
+import { listProfileDraftKeys } from '../../store/profileDraftStore';
 import { useThemeStore } from '../../store/themeStore';
 import { logError, runDetached } from '../../utils/logError';
 import { getPagedBoardsQuery } from './boardQueries';
@@ -10,7 +11,9 @@ import { profileKeys, settingsKeys } from './queryKeys';
 function startCleanup({ database, transfers }: Services): void {
   runDetached(
     'releaseOrphanedMedia',
-    database.write(({ drafts }) => drafts.releaseOrphanedMedia()),
+    database.write(({ drafts }) =>
+      drafts.releaseOrphanedMedia(listProfileDraftKeys()),
+    ),
   );
   runDetached(
     'removeTemporaryDirectories',
