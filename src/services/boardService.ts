@@ -15,13 +15,8 @@ export interface BoardService {
     limit?: number,
   ): Promise<BoardSummary[]>;
   findBoard(boardId: string): Promise<BoardWithItems | null>;
-  /** Returns the new board's id. */
+  /** Returns the new board's id. A name that the child already uses gets a number. */
   createBoard(profileId: string, template: BoardTemplate): Promise<string>;
-  /** As `createBoard`, but a name that the child already uses gets a number. */
-  createUniquelyNamedBoard(
-    profileId: string,
-    template: BoardTemplate,
-  ): Promise<string>;
   /** Gives each child a copy with no progress and no history. */
   copyBoard(boardId: string, profileIds: readonly string[]): Promise<void>;
   reorderBoards(boardIds: readonly string[]): Promise<void>;
@@ -61,36 +56,24 @@ export async function createBoardNamer(
   };
 }
 
-/** Appends a board to the child's Home and returns its id. */
+/** Appends a uniquely named board to the child's Home and returns its id. */
 async function insertBoard(
   repositories: Repositories,
   profileId: string,
   template: BoardTemplate,
   now: number,
 ): Promise<string> {
+  const reserveName = await createBoardNamer(repositories, profileId);
+  const name = reserveName(template.options.name);
   const sortIndex = await repositories.boards.getNextSortIndex(profileId);
   const { board, items } = buildBoard(
-    template,
+    { ...template, options: { ...template.options, name } },
     { profileId, sortIndex, now },
     createId,
   );
   await repositories.boards.insert([board]);
   await repositories.items.insert(items);
   return board.id;
-}
-
-async function insertUniquelyNamedBoard(
-  repositories: Repositories,
-  profileId: string,
-  { options, items }: BoardTemplate,
-  now: number,
-): Promise<string> {
-  const reserveName = await createBoardNamer(repositories, profileId);
-  const template = {
-    options: { ...options, name: reserveName(options.name) },
-    items,
-  };
-  return insertBoard(repositories, profileId, template, now);
 }
 
 export function createBoardService(
@@ -111,21 +94,11 @@ export function createBoardService(
         insertBoard(repositories, profileId, template, clock.getTime()),
       ),
 
-    createUniquelyNamedBoard: (profileId, template) =>
-      database.write(repositories =>
-        insertUniquelyNamedBoard(
-          repositories,
-          profileId,
-          template,
-          clock.getTime(),
-        ),
-      ),
-
     copyBoard: (boardId, profileIds) =>
       database.write(async repositories => {
         const { board, items } = await requireBoard(repositories, boardId);
         for (const profileId of profileIds) {
-          await insertUniquelyNamedBoard(
+          await insertBoard(
             repositories,
             profileId,
             { options: board, items },

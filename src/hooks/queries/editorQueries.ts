@@ -18,8 +18,7 @@ export function useAddReadyMadeBoard(): UseMutationResult<
   const profileId = useCurrentProfile().id;
   const requestAlertPermission = useRequestAlertPermission();
   return useMutation({
-    mutationFn: template =>
-      boards.createUniquelyNamedBoard(profileId, template),
+    mutationFn: template => boards.createBoard(profileId, template),
     onSuccess(_boardId, { options, items }) {
       if (hasAnyTimer([options], items)) {
         requestAlertPermission();
