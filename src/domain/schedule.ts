@@ -1,6 +1,7 @@
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
+import { moveElement } from '../utils/moveElement';
 import type { BoardItem, VisibleStepCount } from './types';
 
 const DAILY_RESET_HOUR = 3;
@@ -25,6 +26,16 @@ export function isStepFinished(step: BoardItem): boolean {
   return step.done || step.isSkipped;
 }
 
+export function hasProgressBetween(
+  steps: readonly BoardItem[],
+  startAt: number,
+  endAt: number,
+): boolean {
+  return steps.some(
+    ({ doneAt }) => doneAt !== null && doneAt >= startAt && doneAt <= endAt,
+  );
+}
+
 interface ScheduleView {
   /** Undefined when every step is finished. */
   currentStep: BoardItem | undefined;
@@ -34,7 +45,24 @@ interface ScheduleView {
   finishedSteps: BoardItem[];
 }
 
-/** `steps` must be sorted by `position`. */
+/**
+ * Keeps the step whose timer is active current, and so its ring in sight, when
+ * an earlier step is put back or added.
+ */
+export function promoteTimedStep(
+  steps: BoardItem[],
+  timedStepId: string | null,
+): BoardItem[] {
+  const timedIndex = steps.findIndex(
+    step => step.id === timedStepId && !isStepFinished(step),
+  );
+  const currentIndex = steps.findIndex(step => !isStepFinished(step));
+  return timedIndex === -1
+    ? steps
+    : moveElement(steps, timedIndex, currentIndex);
+}
+
+/** `steps` must be in playing order. */
 export function getScheduleView(
   steps: readonly BoardItem[],
   visibleStepCount: VisibleStepCount,

@@ -25,6 +25,8 @@ export interface ScheduleActions {
   checkStep(step: BoardItem, showCheckMark: () => void): void;
   /** A child may undo a done step; only an adult may undo "Not today". */
   undoStep(step: BoardItem): void;
+  /** Asks for no code, like `skipStep`: the caller has authorized the adult. */
+  restoreStep(step: BoardItem): void;
   skipStep(step: BoardItem): void;
   resetSchedule(): void;
 }
@@ -52,6 +54,9 @@ export function useScheduleActions(
         t('schedule.stepDone', { label: getSpokenLabel(step) }),
       );
     }
+    function restoreStep(step: BoardItem): void {
+      mutations.setStepProgress({ stepId: step.id, progress: NO_PROGRESS });
+    }
     return {
       speakItem: item =>
         playVoice(
@@ -65,23 +70,16 @@ export function useScheduleActions(
           showCheckMark();
           setTimeout(() => markDone(step), CHECK_MARK_DURATION_MS);
         }),
-      undoStep(step) {
-        function clearProgress(): void {
-          mutations.setStepProgress({ stepId: step.id, progress: NO_PROGRESS });
-        }
-        if (step.isSkipped) {
-          runAsAdult(clearProgress);
-        } else {
-          clearProgress();
-        }
-      },
+      undoStep: step =>
+        step.isSkipped
+          ? runAsAdult(() => restoreStep(step))
+          : restoreStep(step),
+      restoreStep,
       skipStep: step =>
-        runAsAdult(() =>
-          mutations.setStepProgress({
-            stepId: step.id,
-            progress: SKIPPED_PROGRESS,
-          }),
-        ),
+        mutations.setStepProgress({
+          stepId: step.id,
+          progress: SKIPPED_PROGRESS,
+        }),
       resetSchedule: () =>
         runAsAdult(() =>
           requestConfirmation({

@@ -42,6 +42,16 @@ export function useChosenItemId(boardId: string): string | null {
   );
 }
 
+/** The step whose timer is running, paused or finished. */
+export function useTimedStepId(boardId: string): string | null {
+  return useStore(
+    useServices().timers.store,
+    ({ timers }) =>
+      timers.find(timer => timer.boardId === boardId && timer.state !== 'idle')
+        ?.stepItemId ?? null,
+  );
+}
+
 /** Rounded up. Re-renders the caller every second while `isVisible`, so call it in a leaf component. */
 export function useRemainingSeconds(
   timer: WaitTimer,

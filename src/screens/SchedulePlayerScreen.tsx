@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Celebration } from '../components/Celebration';
+import { ChangeOfPlan } from '../components/ChangeOfPlan';
 import { DonePanel } from '../components/DonePanel';
 import { PlayerFrame } from '../components/PlayerFrame';
 import { RewardPicker } from '../components/RewardPicker';
@@ -18,13 +19,16 @@ import {
   getRoutineDayStart,
   getScheduleView,
   isStepFinished,
+  promoteTimedStep,
 } from '../domain/schedule';
 import { getStockAudioId } from '../domain/stockIds';
 import type { BoardWithItems } from '../domain/types';
 import { useDailyResetPolling } from '../hooks/useDailyResetPolling';
 import { useLayout } from '../hooks/useLayout';
 import { useScheduleActions } from '../hooks/useScheduleActions';
+import { useTimedStepId } from '../hooks/useTimer';
 import { type PlayVoice, useVoice } from '../hooks/useVoice';
+import { spacing } from '../theme';
 
 export function SchedulePlayerScreen({
   board,
@@ -42,8 +46,9 @@ export function SchedulePlayerScreen({
   const steps = filterByRole(items, 'step');
   const rewards = filterByRole(items, 'choice');
   const reward = findReward(rewards, board.rewardItemId);
+  const timedStepId = useTimedStepId(board.id);
   const { currentStep, nextSteps, finishedSteps } = getScheduleView(
-    steps,
+    promoteTimedStep(steps, timedStepId),
     board.visibleStepCount,
   );
 
@@ -118,7 +123,12 @@ export function SchedulePlayerScreen({
               actions={actions}
             />
           ) : (
-            <Celebration reward={reward} />
+            <View style={styles.fill}>
+              <Celebration reward={reward} />
+              <View style={styles.corner}>
+                <ChangeOfPlan steps={steps} actions={actions} />
+              </View>
+            </View>
           )}
         </View>
         <DonePanel
@@ -135,6 +145,7 @@ export function SchedulePlayerScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
+  corner: { position: 'absolute', right: spacing.sm, top: 0 },
   main: { flex: 3 },
   firstThenMain: { flex: 5 },
 });

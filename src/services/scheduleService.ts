@@ -1,6 +1,7 @@
 import type { Repositories } from '../database/repositories';
 import {
   getRoutineDayStart,
+  hasProgressBetween,
   NO_PROGRESS,
   type StepProgress,
 } from '../domain/schedule';
@@ -56,9 +57,10 @@ export function createScheduleService(
 
     async applyDailyResets() {
       const now = clock.getTime();
+      const dayStart = getRoutineDayStart(now);
       const resetCount = await database.write(async repositories => {
         const dueBoards = await repositories.boards.listDueForReset(
-          getRoutineDayStart(now),
+          dayStart,
           now + MAX_CLOCK_CORRECTION_MS,
         );
         // A step timer that is counting down across 03:00 must still sound.
@@ -71,10 +73,16 @@ export function createScheduleService(
           board =>
             board.type === 'schedule' && !runningBoardIds.includes(board.id),
         );
+        let clearedCount = 0;
         for (const board of idleBoards) {
-          await clearProgress(repositories, board.id);
+          const items = await repositories.items.listByBoard(board.id);
+          // After a journey west, today's reset can lie before the local 03:00.
+          if (!hasProgressBetween(items, dayStart, now)) {
+            await clearProgress(repositories, board.id);
+            clearedCount += 1;
+          }
         }
-        return idleBoards.length;
+        return clearedCount;
       });
       if (resetCount > 0) {
         await timers.reconcile();

@@ -199,9 +199,8 @@ describe('an adult action in a player', () => {
   test('changes nothing when the keypad is left', async () => {
     const app = await renderLockedApp();
     await pressButton('Morning routine');
-    await pressButton('Change of plan');
     const { writeCount } = app.phone.database;
-    await pressButton('Breakfast, Mark “Not today”');
+    await pressButton('Change of plan');
     expect(queryKeypad()).toBeOnTheScreen();
     await app.pressBack();
     expect(queryKeypad()).toBeNull();

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { getRoutineDayStart, getScheduleView } from '../../src/domain/schedule';
+import {
+  getRoutineDayStart,
+  getScheduleView,
+  promoteTimedStep,
+} from '../../src/domain/schedule';
 import { setTimeZone } from '../support/time';
 
 const stepsArbitrary = fc
@@ -48,6 +52,33 @@ describe('getScheduleView', () => {
           );
         },
       ),
+    );
+  });
+});
+
+describe('promoteTimedStep', () => {
+  test('makes an unfinished timed step current', () => {
+    fc.assert(
+      fc.property(stepsArbitrary, steps => {
+        for (const step of steps.filter(
+          ({ done, isSkipped }) => !done && !isSkipped,
+        )) {
+          const view = getScheduleView(promoteTimedStep(steps, step.id), null);
+          expect(view.currentStep).toBe(step);
+        }
+      }),
+    );
+  });
+
+  test('keeps the other steps in their order', () => {
+    fc.assert(
+      fc.property(stepsArbitrary, fc.nat(30), (steps, position) => {
+        const timedId = `step-${position}`;
+        const isOther = ({ id }) => id !== timedId;
+        expect(promoteTimedStep(steps, timedId).filter(isOther)).toEqual(
+          steps.filter(isOther),
+        );
+      }),
     );
   });
 });

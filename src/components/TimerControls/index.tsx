@@ -34,7 +34,6 @@ export function TimerControls({
   const { t } = useTranslation();
   const { boardId, stepItemId } = target;
   const { state } = useTimer(boardId, stepItemId);
-  const boardState = useTimer(boardId).state;
   const { mutate } = useTimerMutation();
   const runAsAdult = useAdultAction();
   const { guardTap, startCooldown } = useTapCooldown(COOLDOWN_MS);
@@ -63,12 +62,6 @@ export function TimerControls({
     mutate(timers => timers.startTimer(target), {
       onSuccess: state === 'idle' ? () => onStart?.() : undefined,
     });
-  }
-
-  function pressStart(): void {
-    // A board has one timer, so this Start would cancel another step's.
-    const isReplacing = state === 'idle' && boardState !== 'idle';
-    guardTap(isReplacing ? () => runAsAdult(startTimer) : startTimer);
   }
 
   return (
@@ -105,7 +98,7 @@ export function TimerControls({
           size={isActive ? 'regular' : 'child'}
           label={isStep && !isActive ? t('timer.startStep') : t('timer.start')}
           icon={Play}
-          onPress={pressStart}
+          onPress={() => guardTap(startTimer)}
           style={[wideStyle, !isActive && styles.mainButton]}
         />
       )}

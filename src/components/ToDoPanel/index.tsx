@@ -15,8 +15,8 @@ import {
   spacing,
 } from '../../theme';
 import { AppText } from '../AppText';
+import { ChangeOfPlan } from '../ChangeOfPlan';
 import { Picture } from '../Picture';
-import { ChangeOfPlan } from './ChangeOfPlan';
 import { CurrentStepCard } from './CurrentStepCard';
 import { LargeCardFace } from './LargeCardFace';
 import { RewardReminder } from './RewardReminder';

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isStepFinished } from '../../domain/schedule';
 import type { BoardItem } from '../../domain/types';
+import { useAdultAction } from '../../hooks/useLock';
 import type { ScheduleActions } from '../../hooks/useScheduleActions';
 import { getSpokenLabel } from '../../utils/getSpokenLabel';
 import { ActionSheet } from '../ActionSheet';
@@ -15,9 +16,10 @@ interface ChangeOfPlanProps {
   actions: ScheduleActions;
 }
 
-/** Marks a step "Not today" or puts one back. It is also the keyboard's way to undo. */
+/** An adult marks a step "Not today" or puts one back. It is also the keyboard's way to undo. */
 export function ChangeOfPlan({ steps, actions }: ChangeOfPlanProps): ReactNode {
   const { t } = useTranslation();
+  const runAsAdult = useAdultAction();
   const [isOpen, setIsOpen] = useState(false);
 
   function getRow(step: BoardItem): ListRowProps {
@@ -31,7 +33,7 @@ export function ChangeOfPlan({ steps, actions }: ChangeOfPlanProps): ReactNode {
       description,
       leading: <StepPicture step={step} size={44} />,
       onPress: () =>
-        isFinished ? actions.undoStep(step) : actions.skipStep(step),
+        isFinished ? actions.restoreStep(step) : actions.skipStep(step),
     };
   }
 
@@ -42,7 +44,7 @@ export function ChangeOfPlan({ steps, actions }: ChangeOfPlanProps): ReactNode {
         color="textSecondary"
         label={t('schedule.changeOfPlan')}
         icon={CalendarX}
-        onPress={() => setIsOpen(true)}
+        onPress={() => runAsAdult(() => setIsOpen(true))}
       />
       {isOpen && (
         <ActionSheet
