@@ -59,9 +59,9 @@ const UI_DIRECTORIES = [
 /** Each directory of src/, with the directories that it must not import. */
 const FORBIDDEN_DEPENDENCIES = {
   screens: ['database'],
-  components: ['screens', 'database'],
-  hooks: ['screens', 'database'],
-  store: ['screens', 'database'],
+  components: ['screens', 'navigation', 'database'],
+  hooks: ['screens', 'navigation', 'database'],
+  store: ['screens', 'navigation', 'database'],
   services: UI_DIRECTORIES,
   database: [...UI_DIRECTORIES, 'services'],
   adapters: [...UI_DIRECTORIES, 'services', 'database'],
