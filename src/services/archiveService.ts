@@ -57,13 +57,13 @@ export function createArchiveService(core: CoreServices): ArchiveService {
     if (scope.kind !== 'backup') {
       return false;
     }
+    if (scope.profileId === null) {
+      return true;
+    }
     const allProfiles = await database.read(({ profiles }) =>
       profiles.listAll(),
     );
-    return (
-      scope.profileId === null ||
-      allProfiles.every(({ id }) => id === scope.profileId)
-    );
+    return allProfiles.every(({ id }) => id === scope.profileId);
   }
 
   async function recordBackup(): Promise<void> {

@@ -2,6 +2,7 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   IOSNotificationSetting,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import type { TimerSound } from '../../domain/types';
 
@@ -22,8 +23,10 @@ async function isChannelMuted(channelId: string): Promise<boolean> {
 }
 
 /** False when the app's notifications, or those of `channelId`, are off or muted. */
-export async function isSoundAllowed(channelId?: string): Promise<boolean> {
-  const { authorizationStatus, ios } = await notifee.getNotificationSettings();
+export async function isSoundAllowed(
+  { authorizationStatus, ios }: NotificationSettings,
+  channelId?: string,
+): Promise<boolean> {
   return (
     authorizationStatus === AuthorizationStatus.AUTHORIZED &&
     ios.sound !== IOSNotificationSetting.DISABLED &&

@@ -87,13 +87,15 @@ async function buildTrigger(timestamp: number): Promise<TimestampTrigger> {
 }
 
 async function getNotificationPermission(
-  status: AuthorizationStatus,
+  settings: NotificationSettings,
   sound: TimerSound,
 ): Promise<AlertPermissions['notifications']> {
-  if (status === AuthorizationStatus.NOT_DETERMINED) {
+  if (settings.authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
     return 'undetermined';
   }
-  return (await isSoundAllowed(getChannelId(sound))) ? 'granted' : 'denied';
+  return (await isSoundAllowed(settings, getChannelId(sound)))
+    ? 'granted'
+    : 'denied';
 }
 
 /** Notifee's channel and alarm calls do nothing on iOS, and its category calls nothing on Android. */
@@ -101,10 +103,7 @@ export const notificationScheduler: NotificationScheduler = {
   async getPermissions(sound) {
     const settings = await notifee.getNotificationSettings();
     return {
-      notifications: await getNotificationPermission(
-        settings.authorizationStatus,
-        sound,
-      ),
+      notifications: await getNotificationPermission(settings, sound),
       areExactAlarmsAllowed: areExactAlarmsAllowed(settings),
     };
   },

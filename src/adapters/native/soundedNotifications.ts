@@ -49,7 +49,8 @@ export async function recordOutcome({
   if (id === undefined || (await findOutcome(id))) {
     return;
   }
-  const isAllowed = await isSoundAllowed(android?.channelId);
+  const settings = await notifee.getNotificationSettings();
+  const isAllowed = await isSoundAllowed(settings, android?.channelId);
   const outcome = isAllowed ? 'sounded' : 'muted';
   outcomes.set(id, outcome);
   await fileStorage.createDirectory(getMarkerDirectory());
@@ -72,16 +73,17 @@ export async function hasSounded(id: string): Promise<boolean> {
   if (outcome) {
     return outcome === 'sounded';
   }
+  const settings = await notifee.getNotificationSettings();
   const displayed = (await notifee.getDisplayedNotifications()).find(
     candidate => candidate.id === id,
   );
   if (displayed) {
-    return isSoundAllowed(displayed.notification.android?.channelId);
+    return isSoundAllowed(settings, displayed.notification.android?.channelId);
   }
   // iOS reports no delivery in the background, and a press only after the app has resumed.
   return (
     Platform.OS === 'ios' &&
-    (await isSoundAllowed()) &&
+    (await isSoundAllowed(settings)) &&
     (await waitForOutcome(id)) === 'sounded'
   );
 }
