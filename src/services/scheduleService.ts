@@ -76,7 +76,7 @@ export function createScheduleService(
         let clearedCount = 0;
         for (const board of idleBoards) {
           const items = await repositories.items.listByBoard(board.id);
-          // After a journey west, today's reset can lie before the local 03:00.
+          // After a westward time-zone change, today's `lastResetAt` can precede `dayStart`.
           if (!hasProgressBetween(items, dayStart, now)) {
             await clearProgress(repositories, board.id);
             clearedCount += 1;

@@ -118,8 +118,8 @@ export function createTimerService(
         reconcile,
       });
       const unsubscribe = appLifecycle.subscribe(() => {
-        // Exact alarms may have been allowed since, or the time zone changed,
-        // in which iOS stores a notification's time.
+        // The exact-alarm permission or the time zone may have changed. iOS
+        // stores a notification's time as a local time.
         notifications.invalidate();
         reconcile();
       });

@@ -24,7 +24,7 @@ test.each([
   },
 );
 
-test('a journey west does not reset the steps that were done today', async () => {
+test('a westward time-zone change does not reset the steps that were done today', async () => {
   const { services, phone, profileId } = await openTestServices();
   setTimeZone('Europe/London');
   jest.setSystemTime(Date.UTC(2027, 0, 10, 7));

@@ -24,7 +24,7 @@ function getDisk() {
   return require('./support/blobUtilMock').disk;
 }
 
-function putInTray() {
+function displayNotification() {
   adapter.native.getDisplayedNotifications.mockResolvedValue([
     { id: ID, notification: NOTIFICATION },
   ]);
@@ -45,7 +45,7 @@ describe('on Android, a notification', () => {
   });
 
   test('has sounded when it is in the tray', async () => {
-    putInTray();
+    displayNotification();
     expect(await adapter.scheduler.hasSounded(ID)).toBe(true);
   });
 
@@ -54,7 +54,7 @@ describe('on Android, a notification', () => {
   });
 
   test('has not sounded while its id is pending', async () => {
-    putInTray();
+    displayNotification();
     adapter.native.getTriggerNotificationIds.mockResolvedValue([ID]);
     expect(await adapter.scheduler.hasSounded(ID)).toBe(false);
   });
@@ -72,7 +72,7 @@ describe('on Android, a notification', () => {
       importance: AndroidImportance.LOW,
     });
     await deliverInBackground();
-    putInTray();
+    displayNotification();
     expect(await adapter.scheduler.hasSounded(ID)).toBe(false);
   });
 
@@ -81,7 +81,7 @@ describe('on Android, a notification', () => {
       importance: AndroidImportance.LOW,
     });
     await deliverInBackground();
-    putInTray();
+    displayNotification();
     await adapter.emitAndroidBackgroundEvent(createEvent(EventType.PRESS));
     expect(await adapter.scheduler.hasSounded(ID)).toBe(false);
   });
@@ -169,7 +169,7 @@ describe('on iOS, a notification', () => {
       authorizationStatus: 1,
       ios: { sound: 0 },
     });
-    putInTray();
+    displayNotification();
     expect(await getResultWithin(0)).toBe(false);
   });
 });
