@@ -11,7 +11,7 @@ const GETTER_NAMES = new Set([
   'uses24HourClock',
 ]);
 
-function createUnsettledPromise(): Promise<never> {
+export function createUnsettledPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 

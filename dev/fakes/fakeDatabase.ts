@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { Database, SqlJsStatic } from 'sql.js';
 import type { SqlDriver, SqlRow, SqlValue } from '../../src/adapters/sqlDriver';
 import { StorageFullError } from '../../src/domain/errors';
+import { createUnsettledPromise } from './appProcess';
 import { Emitter } from './emitter';
 import { WriteFaults } from './faults';
 
@@ -54,7 +55,7 @@ export class FakeDatabase extends WriteFaults {
     const driver: SqlDriver = {
       execute: async (sql, parameters = []) => {
         if (this.stalledSqlPattern?.test(sql)) {
-          return new Promise(() => undefined);
+          return createUnsettledPromise();
         }
         while (this.transaction !== null && this.transaction.owner !== driver) {
           await this.transactionMutex.waitForUnlock();

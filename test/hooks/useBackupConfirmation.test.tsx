@@ -2,16 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { createBoardWithMedia } from '../support/archive';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { settle } from '../support/settle';
-import { pressButton } from '../support/userActions';
+import { pressButton, pressButtons } from '../support/userActions';
 
 const QUESTION = 'Did you send the backup?';
 
 let app: TestApp;
 
-async function shareBackup() {
-  await pressButton('Settings');
-  await pressButton('Backup all');
-  await pressButton('Share');
+function shareBackup() {
+  return pressButtons('Settings', 'Backup all', 'Share');
 }
 
 beforeEach(async () => {

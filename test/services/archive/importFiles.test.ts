@@ -13,9 +13,15 @@ import {
   readMediaBytes,
 } from '../../support/archive';
 import { openTestServices } from '../../support/testServices';
+import { writeZipFile } from '../../support/zipWriter';
 
 const entries = readEntries();
 const manifestText = strFromU8(entries['manifest.json']);
+const zipLayouts = Object.entries({
+  'zip64 records': { isZip64: true },
+  'data descriptors': { hasDataDescriptors: true },
+  'zip64 data descriptors': { isZip64: true, hasDataDescriptors: true },
+}).map(([name, format]) => [name, writeZipFile(entries, format)] as const);
 
 function renameEntries(getPath) {
   return Object.fromEntries(
@@ -126,6 +132,7 @@ test.each([
       manifest.items[1].imageId = 'twin';
     }),
   ],
+  ...zipLayouts,
 ])('a file with %s imports like the clean one', async (_description, file) => {
   const expected = await openTestServices();
   await importFile(expected, readFixture());
@@ -143,6 +150,11 @@ function corruptPhoto() {
 }
 
 test.each([
+  ...zipLayouts.map(([name, file]) => [
+    `a truncated file with ${name}`,
+    'damaged',
+    { ...file, bytes: file.bytes.slice(0, -30) },
+  ]),
   ['invalid_file_name', 'damaged', readFixture('invalid_file_name.cwboard')],
   [
     'invalid_format_version',
