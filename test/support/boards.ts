@@ -5,6 +5,8 @@ import { renderApp } from './renderApp';
 import { pressButton } from './userActions';
 
 export const TAP_GUARD_MS = 500;
+/** The labels of `buildSchedule`'s default steps. */
+export const ALL_STEPS = ['Wake up', 'Breakfast', 'Brush teeth'];
 
 export function renderWithBoards(...templates: BoardTemplate[]) {
   return renderApp({
@@ -38,4 +40,15 @@ export function getStepLabels(area: 'to-do' | 'all-done'): string[] {
     .queryAllByRole('button')
     .map(button => button.props.accessibilityLabel)
     .filter(label => !/^(Finish |Reset$)/.test(label));
+}
+
+export function queryAnimation() {
+  return screen.queryByTestId('completion-animation', {
+    includeHiddenElements: true,
+  });
+}
+
+export async function resetSchedule() {
+  await pressButton('Reset');
+  await pressButton('Start again');
 }
