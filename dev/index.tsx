@@ -1,10 +1,13 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import { createRoot } from 'react-dom/client';
+import { InteractionManager } from 'react-native';
 import { App } from '../App';
 import { ControlPanel } from './controlPanel/ControlPanel';
 import { NotificationTray } from './controlPanel/NotificationTray';
 import { openBrowserPhone } from './preview/browserPhone';
 import { createPreviewApi } from './preview/previewApi';
+
+const INTERACTION_DEADLINE_MS = 100;
 
 function getElement(id: string): HTMLElement {
   const element = document.getElementById(id);
@@ -16,6 +19,9 @@ function getElement(id: string): HTMLElement {
 
 async function startPreview(): Promise<void> {
   setWasmUrl('/wasm/lottie.wasm');
+  // Without a deadline, react-native-web runs the lists' deferred work in idle
+  // callbacks, which Chromium can withhold indefinitely after a wheel scroll.
+  InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
   const browserPhone = await openBrowserPhone();
   const { phone } = browserPhone;
   const preview = createPreviewApi(browserPhone);

@@ -38,13 +38,9 @@ async function scrollList(page, rowCount) {
 }
 
 async function liftRow(page, label) {
-  const handle = page.getByTestId(`drag-handle-${label}`);
-  // After a drop, the list resets its drag state in an idle callback.
-  await page.waitForTimeout(300);
-  await page.evaluate(
-    () => new Promise(resolve => requestIdleCallback(resolve)),
-  );
-  await handle.hover();
+  // After a drop, the list resets its drag state asynchronously.
+  await waitUntilIdle(page);
+  await page.getByTestId(`drag-handle-${label}`).hover();
   await page.mouse.down();
   await waitUntilIdle(page);
 }
@@ -158,6 +154,15 @@ test('a row held at the top edge scrolls the list and drops first', async contex
   await page.mouse.up();
 
   await waitUntilOrdered(page, [9, 1, 2]);
+});
+
+test('every row is rendered while the browser withholds idle callbacks', async context => {
+  const page = await openPreview(context);
+  await page.addInitScript('window.requestIdleCallback = () => 1;');
+
+  await openEditor(page, 20);
+
+  await waitUntilOrdered(page, [19, 20]);
 });
 
 test('a click on a handle leaves the rows usable', async context => {
