@@ -3,6 +3,8 @@ import type { Browser, Page } from 'playwright-core';
 import { launchChromium } from './chromium';
 import { createPreviewPage, type PreviewOptions } from './previewPage';
 
+const PAGE_TIMEOUT_MS = 180_000;
+
 let browserPromise: Promise<Browser> | undefined;
 
 after(async () => {
@@ -26,7 +28,16 @@ export async function openPreview(
     previewUrl,
     options,
   );
+  // page.evaluate() has no timeout of its own, but rejects when the context closes.
+  const timeoutId = setTimeout(
+    () =>
+      page.context().close({
+        reason: `The test exceeded PAGE_TIMEOUT_MS (${PAGE_TIMEOUT_MS} ms)`,
+      }),
+    PAGE_TIMEOUT_MS,
+  );
   test.after(async () => {
+    clearTimeout(timeoutId);
     await page.context().close();
     assertNoErrors();
   });
