@@ -100,6 +100,10 @@ export class FakeNotificationScheduler
     return this.pending.map(({ id }) => id);
   }
 
+  async getDisplayedIds(): Promise<string[]> {
+    return this.displayed.map(({ id }) => id);
+  }
+
   async hasSounded(id: string): Promise<boolean> {
     this.throwIfFailing('hasSounded');
     return (

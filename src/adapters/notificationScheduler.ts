@@ -31,6 +31,8 @@ export interface NotificationScheduler {
   cancel(id: string): Promise<void>;
   /** Ids that are scheduled and have not fired. */
   getPendingIds(): Promise<string[]>;
+  /** Ids that have fired and are still in the notification tray. */
+  getDisplayedIds(): Promise<string[]>;
   /**
    * Whether `id` is known to have sounded since it was last scheduled. For an
    * id that is not pending, iOS can take a few seconds to answer.

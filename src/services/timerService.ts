@@ -62,8 +62,9 @@ export function createTimerService(
     notifications,
     storage,
     publishTimers: timers => store.setState({ timers }),
-    onFinish: timers => runDetached('ensureSound', ensureSound(timers)),
+    onFinish: timers => runDetached('completeFinish', completeFinish(timers)),
   });
+  let pendingSoundCount = 0;
 
   function getTimers(): readonly WaitTimer[] {
     return store.getState().timers;
@@ -71,7 +72,13 @@ export function createTimerService(
 
   function reconcile(): Promise<void> {
     return mutex
-      .runExclusive(reconcileTimers)
+      .runExclusive(async () => {
+        await reconcileTimers();
+        // A finish is stored after its sound, so that a killed process sounds at its next launch.
+        if (pendingSoundCount === 0) {
+          await storage.flushStagedTimers();
+        }
+      })
       .catch((error: unknown) => logError('reconcileTimers', error));
   }
 
@@ -95,6 +102,15 @@ export function createTimerService(
         await alerts.playFinishAlert(timers);
       }
     });
+  }
+
+  async function completeFinish(finishedTimers: WaitTimer[]): Promise<void> {
+    pendingSoundCount += 1;
+    try {
+      await ensureSound(finishedTimers);
+    } finally {
+      pendingSoundCount -= 1;
+    }
     await reconcile();
   }
 
@@ -157,7 +173,7 @@ export function createTimerService(
     async dismissFinish(boardId) {
       await mutex.runExclusive(() => {
         // Inside the mutex, because the finish shows before its sound starts.
-        alerts.stopFinishAlert();
+        alerts.stopFinishAlert(boardId);
         const timer = getTimers().find(other => other.boardId === boardId);
         if (timer?.state === 'finished') {
           storage.stageTimer(createIdleTimer(boardId));

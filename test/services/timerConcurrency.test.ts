@@ -19,6 +19,13 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
+test('overlapping starts share one permission request', async () => {
+  const scheduler = driver.phone.notificationScheduler;
+  scheduler.permission = 'denied';
+  await Promise.all([driver.start(), driver.start()]);
+  expect(scheduler.permissionRequestCount).toBe(1);
+});
+
 describe('when the system takes 2 s to report a silent notification', () => {
   beforeEach(async () => {
     delaySilentResult(2000);
@@ -38,6 +45,14 @@ describe('when the system takes 2 s to report a silent notification', () => {
   });
 
   test('a kill in that time leaves the sound to the next launch', async () => {
+    jest.clearAllTimers();
+    await driver.restart();
+    await driver.advanceTime(2000);
+    expect(countSounds(driver.phone).inApp).toBe(1);
+  });
+
+  test('a kill after going to the background in that time leaves the sound to the next launch', async () => {
+    await driver.setLifecycleState('background');
     jest.clearAllTimers();
     await driver.restart();
     await driver.advanceTime(2000);

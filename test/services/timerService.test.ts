@@ -60,6 +60,15 @@ test('a launch cancels a notification whose timer is gone', async () => {
   expect(scheduler.pending).toEqual([]);
 });
 
+test('a launch removes a displayed notification whose timer is gone', async () => {
+  await driver.start();
+  driver.kill();
+  await driver.advanceTime(60_000);
+  driver.phone.database.query('DELETE FROM wait_timers');
+  await driver.restart();
+  expect(scheduler.displayed).toEqual([]);
+});
+
 test('a resume makes the alarm exact once that is allowed', async () => {
   scheduler.areExactAlarmsAllowed = false;
   await driver.start();
@@ -149,6 +158,21 @@ describe('after a failure', () => {
   test('an added minute that cannot be scheduled leaves no early notification', async () => {
     await driver.start();
     scheduler.failNext('schedule');
+    await driver.services.timers.extendTimer(driver.boardId);
+    expect(scheduler.pending).toEqual([]);
+  });
+
+  test("a failed schedule call at launch keeps the earlier process's notification", async () => {
+    await driver.start();
+    scheduler.failNext('schedule');
+    await driver.restart();
+    expect(getPendingTimestamps()).toEqual([Date.now() + 60_000]);
+  });
+
+  test("an added minute that cannot be scheduled cancels the earlier process's notification", async () => {
+    await driver.start();
+    jest.spyOn(scheduler, 'schedule').mockRejectedValue(new Error('failed'));
+    await driver.restart();
     await driver.services.timers.extendTimer(driver.boardId);
     expect(scheduler.pending).toEqual([]);
   });

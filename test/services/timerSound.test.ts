@@ -164,6 +164,29 @@ test('the app sounds when it cannot tell whether the notification did', async ()
   expect(countSounds(driver.phone).inApp).toBe(1);
 });
 
+test('the app sounds when the settings cannot be read at zero', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await driver.start();
+  await driver.advanceTime(59_999);
+  jest
+    .spyOn(driver.services.settings, 'getSettings')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await driver.advanceTime(10_000);
+  expect(countSounds(driver.phone)).toEqual(IN_APP_ONCE);
+});
+
+test('Done on one finish does not stop the sound of another timer', async () => {
+  const secondBoardId = await createWaitingBoard(
+    driver.services,
+    driver.profileId,
+  );
+  await driver.start(10);
+  await driver.start(20, secondBoardId);
+  await driver.advanceTime(20_050);
+  await driver.services.timers.dismissFinish(driver.boardId);
+  expect(driver.phone.audioPlayer.playingName).toBe('timer_chime.wav');
+});
+
 describe('when playback fails', () => {
   beforeEach(async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => undefined);

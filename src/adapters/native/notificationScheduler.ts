@@ -13,6 +13,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import type { TimerSound } from '../../domain/types';
+import { logError } from '../../utils/logError';
 import type {
   AlertPermissions,
   NotificationScheduler,
@@ -21,7 +22,11 @@ import type {
 import { VIBRATION_PATTERN } from './device';
 import { getChannelId, isSoundAllowed } from './notificationChannel';
 import { subscribeToPresses } from './notificationPresses';
-import { clearOutcome, hasSounded } from './soundedNotifications';
+import {
+  clearOutcome,
+  hasSounded,
+  recordIosMute,
+} from './soundedNotifications';
 
 /** iOS reports a swipe only for a notification that has a registered category. */
 const IOS_CATEGORY_ID = 'timer';
@@ -122,12 +127,19 @@ export const notificationScheduler: NotificationScheduler = {
       buildNotification(notification),
       await buildTrigger(notification.timestamp),
     );
+    await recordIosMute(notification.id).catch((error: unknown) =>
+      logError('recordIosMute', error),
+    );
   },
   async cancel(id) {
     await notifee.cancelNotification(id);
     await clearOutcome(id);
   },
   getPendingIds: () => notifee.getTriggerNotificationIds(),
+  async getDisplayedIds() {
+    const displayed = await notifee.getDisplayedNotifications();
+    return displayed.flatMap(({ id }) => id ?? []);
+  },
   hasSounded,
   subscribeToPresses,
   openNotificationSettings: () =>

@@ -57,6 +57,16 @@ export async function recordOutcome({
   await fileStorage.writeText(`${getMarkerDirectory()}/${id}.${outcome}`, '');
 }
 
+/** iOS reports no delivery in the background, so a mute is recorded at scheduling. */
+export async function recordIosMute(id: string): Promise<void> {
+  if (
+    Platform.OS === 'ios' &&
+    !(await isSoundAllowed(await notifee.getNotificationSettings()))
+  ) {
+    await recordOutcome({ id });
+  }
+}
+
 export async function clearOutcome(id: string): Promise<void> {
   outcomes.delete(id);
   for (const outcome of OUTCOMES) {

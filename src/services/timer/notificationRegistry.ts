@@ -30,10 +30,13 @@ export function createNotificationRegistry(
   const staleIds = new Set<string>();
   /** Also holds the ids that an earlier process left with the system. */
   const knownIds = new Set<string>();
-  let hasReadPendingIds = false;
+  /** Pending since an earlier process, and not scheduled or cancelled by this one. */
+  const inheritedIds = new Set<string>();
+  let hasReadSystemIds = false;
 
   async function cancelNotification(id: string): Promise<void> {
     scheduled.delete(id);
+    inheritedIds.delete(id);
     try {
       await scheduler.cancel(id);
       knownIds.delete(id);
@@ -42,19 +45,30 @@ export function createNotificationRegistry(
     }
   }
 
-  async function readPendingIds(): Promise<void> {
+  async function readSystemIds(): Promise<void> {
     try {
       const pendingIds = await scheduler.getPendingIds();
-      pendingIds.filter(isTimerNotificationId).forEach(id => knownIds.add(id));
-      hasReadPendingIds = true;
+      const displayedIds = await scheduler.getDisplayedIds();
+      [...pendingIds, ...displayedIds]
+        .filter(isTimerNotificationId)
+        .forEach(id => knownIds.add(id));
+      pendingIds
+        .filter(id => !scheduled.has(id))
+        .forEach(id => inheritedIds.add(id));
+      hasReadSystemIds = true;
     } catch (error) {
-      logError('NotificationScheduler.getPendingIds', error);
+      logError('readSystemIds', error);
     }
   }
 
   return {
     async ensureScheduled(notification) {
       const { id, timestamp } = notification;
+      if (inheritedIds.delete(id)) {
+        // The earlier process derived its notification from the same stored timer.
+        scheduled.set(id, notification);
+        staleIds.add(id);
+      }
       const previous = scheduled.get(id);
       if (!staleIds.has(id) && shallow(previous, notification)) {
         return true;
@@ -80,8 +94,8 @@ export function createNotificationRegistry(
     cancel: cancelNotification,
 
     async cancelOthers(retainedIds) {
-      if (!hasReadPendingIds) {
-        await readPendingIds();
+      if (!hasReadSystemIds) {
+        await readSystemIds();
       }
       retainedIds.forEach(id => knownIds.add(id));
       for (const id of knownIds) {

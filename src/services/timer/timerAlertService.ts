@@ -18,6 +18,15 @@ const TEST_ALERT_ID = 'test-alert';
 const FAILED_SOUND_ALERT_ID = 'failed-sound-alert';
 const FAILED_SOUND_ALERT_DELAY_MS = 1000;
 const TIMES_UP_AUDIO_ID = getStockAudioId('prompt_times_up');
+const FALLBACK_ALERT_OPTIONS: AlertOptions = {
+  sound: 'chime',
+  hasVoice: false,
+};
+
+interface AlertOptions {
+  sound: TimerSound;
+  hasVoice: boolean;
+}
 
 /** The sound at zero, and the permissions that its notification needs. */
 export interface TimerAlertService {
@@ -32,7 +41,8 @@ export interface TimerAlertService {
    */
   playFinishAlert(timers: readonly WaitTimer[]): Promise<void>;
   previewSound(sound: TimerSound): Playback;
-  stopFinishAlert(): void;
+  /** Has no effect when the latest alert is for other boards than `boardId`. */
+  stopFinishAlert(boardId: string): void;
   /**
    * Plays the in-app sound (media volume), then schedules a notification
    * (notification volume). False when notifications are not granted.
@@ -56,8 +66,9 @@ export function createTimerAlertService(
   }: CoreServices,
   capture: CaptureService,
 ): TimerAlertService {
-  let finishPlayback: Playback | null = null;
+  let finishAlert: { boardIds: string[]; playback: Playback } | null = null;
   let hasFailedSoundAlert = false;
+  let permissionRequest: Promise<void> | null = null;
 
   async function getSound(): Promise<TimerSound> {
     return (await settings.getSettings()).timerSound;
@@ -71,7 +82,7 @@ export function createTimerAlertService(
     return (await getPermissions()).notifications === 'granted';
   }
 
-  async function requestPermission(): Promise<void> {
+  async function showPermissionDialog(): Promise<void> {
     try {
       // Android reports `denied` before the first request too.
       if (!(await areNotificationsGranted())) {
@@ -80,6 +91,14 @@ export function createTimerAlertService(
     } catch (error) {
       logError('NotificationScheduler.requestPermission', error);
     }
+  }
+
+  /** On Android, Notifee never settles a request that a second one overlaps. */
+  function requestPermission(): Promise<void> {
+    permissionRequest ??= showPermissionDialog().finally(() => {
+      permissionRequest = null;
+    });
+    return permissionRequest;
   }
 
   async function hasSounded({ notificationId }: WaitTimer): Promise<boolean> {
@@ -107,6 +126,20 @@ export function createTimerAlertService(
       }
       return false;
     });
+  }
+
+  /** Never rejects, because the timers' notifications are already cancelled. */
+  async function readAlertOptions(
+    timers: readonly WaitTimer[],
+  ): Promise<AlertOptions> {
+    try {
+      const sound = await getSound();
+      const hasVoice = sound !== 'vibrate' && (await shouldSpeak(timers));
+      return { sound, hasVoice };
+    } catch (error) {
+      logError('readAlertOptions', error);
+      return FALLBACK_ALERT_OPTIONS;
+    }
   }
 
   /** Vibrates with every sound, as the notification does. */
@@ -140,12 +173,11 @@ export function createTimerAlertService(
       // Playback cuts the microphone on iOS, and is recorded on Android.
       await capture.stopRecording();
       const [firstTimer] = timers;
-      const sound = await getSound();
-      const hasVoice = sound !== 'vibrate' && (await shouldSpeak(timers));
+      const { sound, hasVoice } = await readAlertOptions(timers);
       const voice = hasVoice
         ? media.getSource('audio', TIMES_UP_AUDIO_ID)
         : null;
-      finishPlayback = playAlert(
+      const playback = playAlert(
         getSoundSources(sound).concat(voice ?? []),
         failedSource => {
           if (failedSource !== voice && firstTimer) {
@@ -156,12 +188,19 @@ export function createTimerAlertService(
           }
         },
       );
+      finishAlert = {
+        boardIds: timers.map(({ boardId }) => boardId),
+        playback,
+      };
     },
 
     previewSound: sound => playAlert(getSoundSources(sound)),
 
-    stopFinishAlert() {
-      finishPlayback?.stop();
+    stopFinishAlert(boardId) {
+      if (!finishAlert?.boardIds.includes(boardId)) {
+        return;
+      }
+      finishAlert.playback.stop();
       if (hasFailedSoundAlert) {
         hasFailedSoundAlert = false;
         runDetached(

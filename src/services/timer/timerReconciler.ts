@@ -16,7 +16,7 @@ interface ReconcilerDependencies {
   notifications: NotificationRegistry;
   storage: TimerStorage;
   publishTimers(timers: WaitTimer[]): void;
-  /** Receives each timer once, as it finishes. Must reconcile again after the sound. */
+  /** Receives each timer once, as it finishes. */
   onFinish(timers: WaitTimer[]): void;
 }
 
@@ -85,9 +85,5 @@ export function createTimerReconciler(
 
     await cancelUnusedNotifications(timers);
     stageChanges(timers, await Promise.all(timers.map(scheduleNotification)));
-    // A finish is stored after its sound, so that a killed process sounds at its next launch.
-    if (finishedTimers.length === 0) {
-      await storage.flushStagedTimers();
-    }
   };
 }

@@ -111,6 +111,12 @@ describe('scheduling', () => {
   );
 });
 
+test('lists the ids in the notification tray', async () => {
+  const { native, scheduler } = loadNotifeeAdapter('android');
+  native.getDisplayedNotifications.mockResolvedValue([{ id: 'board-1' }, {}]);
+  expect(await scheduler.getDisplayedIds()).toEqual(['board-1']);
+});
+
 describe('permissions', () => {
   test.each([
     [-1, 'undetermined'],

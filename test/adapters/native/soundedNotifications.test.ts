@@ -24,6 +24,17 @@ function getDisk() {
   return require('./support/blobUtilMock').disk;
 }
 
+function scheduleNotification() {
+  return adapter.scheduler.schedule({
+    id: ID,
+    timestamp: Date.UTC(2100, 0, 1),
+    title: 'Title',
+    body: 'Body',
+    sound: 'harp',
+    channelName: 'Timer: harp',
+  });
+}
+
 function displayNotification() {
   adapter.native.getDisplayedNotifications.mockResolvedValue([
     { id: ID, notification: NOTIFICATION },
@@ -110,14 +121,7 @@ describe('on Android, a notification', () => {
 
   test('has not sounded once its id is scheduled again', async () => {
     await deliverInBackground();
-    await adapter.scheduler.schedule({
-      id: ID,
-      timestamp: Date.UTC(2100, 0, 1),
-      title: 'Title',
-      body: 'Body',
-      sound: 'harp',
-      channelName: 'Timer: harp',
-    });
+    await scheduleNotification();
     expect(await adapter.scheduler.hasSounded(ID)).toBe(false);
   });
 });
@@ -129,6 +133,13 @@ describe('on iOS, a notification', () => {
     adapter.scheduler.hasSounded(ID).then(onResult);
     await jest.advanceTimersByTimeAsync(timeoutMs);
     return onResult.mock.lastCall?.[0];
+  }
+
+  function setSoundsEnabled(isEnabled: boolean) {
+    adapter.native.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: 1,
+      ios: { sound: Number(isEnabled) },
+    });
   }
 
   beforeEach(() => {
@@ -165,11 +176,22 @@ describe('on iOS, a notification', () => {
   });
 
   test('has not sounded in the tray while Sounds is off', async () => {
-    adapter.native.getNotificationSettings.mockResolvedValue({
-      authorizationStatus: 1,
-      ios: { sound: 0 },
-    });
+    setSoundsEnabled(false);
     displayNotification();
     expect(await getResultWithin(0)).toBe(false);
+  });
+
+  test('has not sounded when Sounds was turned on after its delivery', async () => {
+    setSoundsEnabled(false);
+    await scheduleNotification();
+    displayNotification();
+    setSoundsEnabled(true);
+    expect(await getResultWithin(0)).toBe(false);
+  });
+
+  test('has sounded in the tray when Sounds was on throughout', async () => {
+    await scheduleNotification();
+    displayNotification();
+    expect(await getResultWithin(0)).toBe(true);
   });
 });
