@@ -65,6 +65,9 @@ async function applyMigrations(driver: SqlDriver): Promise<void> {
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   try {
     await driver.execute('PRAGMA foreign_keys = ON');
+    // A large INSERT needs temporary storage, and before Android 13 SQLite
+    // finds no writable directory for it.
+    await driver.execute('PRAGMA temp_store = MEMORY');
     await applyMigrations(driver);
   } catch (error) {
     await driver.close();

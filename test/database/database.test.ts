@@ -2,6 +2,8 @@ import { StorageFullError } from '../../src/domain/errors';
 import { buildSchedule, buildStockItems } from '../support/boardTemplates';
 import { openTestServices } from '../support/testServices';
 
+const TEMP_STORE_MEMORY = 2;
+
 test('a write that throws leaves nothing stored', async () => {
   const { services } = await openTestServices();
 
@@ -12,6 +14,14 @@ test('a write that throws leaves nothing stored', async () => {
 
   await expect(write).rejects.toThrow('Failure after the first statement');
   expect((await services.settings.getSettings()).theme).toBe('system');
+});
+
+test('SQLite needs no temporary directory', async () => {
+  const { phone } = await openTestServices();
+
+  expect(phone.database.query('PRAGMA temp_store')).toEqual([
+    { temp_store: TEMP_STORE_MEMORY },
+  ]);
 });
 
 test('a read never sees a transaction that is later rolled back', async () => {
