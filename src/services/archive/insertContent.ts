@@ -2,7 +2,7 @@ import type { Repositories } from '../../database/repositories';
 import { type ArchiveContent, isBackup } from '../../domain/archive/types';
 import { MAX_PROFILE_NAME_LENGTH } from '../../domain/limits';
 import { getUniqueName } from '../../domain/text';
-import type { ChildProfile } from '../../domain/types';
+import type { ChildProfile, LibraryItem } from '../../domain/types';
 import { createId } from '../../utils/createId';
 import { getProfileName } from '../../utils/getProfileName';
 import { createBoardNamer } from '../boardService';
@@ -98,6 +98,30 @@ async function insertBoards(
   );
 }
 
+/**
+ * An item for all children was meant for the archive's children. When the device
+ * has others too, each of `importedProfileIds` gets its own copy instead.
+ */
+async function insertLibraryItems(
+  { libraryItems, profiles }: Repositories,
+  items: readonly LibraryItem[],
+  importedProfileIds: readonly string[],
+): Promise<void> {
+  const hasOtherProfiles =
+    (await profiles.listAll()).length > importedProfileIds.length;
+  await libraryItems.insert(
+    items.flatMap(item =>
+      item.profileId === null && hasOtherProfiles
+        ? importedProfileIds.map(profileId => ({
+            ...item,
+            id: createId(),
+            profileId,
+          }))
+        : item,
+    ),
+  );
+}
+
 async function hasAnyBoard({
   boards,
   profiles,
@@ -141,11 +165,13 @@ export async function insertContent(
     });
   }
   await repositories.items.insert(content.items);
-  await repositories.libraryItems.insert(
+  await insertLibraryItems(
+    repositories,
     content.libraryItems.map(item => ({
       ...item,
       profileId: item.profileId && getOwnerId(item.profileId),
     })),
+    isBackup(content) ? [...profileIds.values()] : [currentProfileId],
   );
 
   // Home then opens on the imported boards.

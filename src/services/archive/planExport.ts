@@ -60,7 +60,10 @@ async function readBackupContent(
     feelingEntries: entryLists
       .flat()
       .map(({ profileId: _profileId, ...entry }) => entry),
-    libraryItems: libraryItems.filter(item => isIncluded(item.profileId)),
+    // In one child's backup, the items for all children become that child's.
+    libraryItems: libraryItems
+      .filter(item => isIncluded(item.profileId))
+      .map(item => ({ ...item, profileId: item.profileId ?? profileId })),
     preferences: { theme, timerSound },
   };
 }
