@@ -23,7 +23,8 @@ export type RootRoutes = {
   /** Null adds a child. */
   ProfileEditor: { profileId: string | null };
   ShareBoard: { boardId: string };
-  Backup: undefined;
+  /** Null covers every child. A parameter, so that the choice outlives a lock. */
+  Backup: { profileId: string | null };
   Import: { file: ExternalFile };
   Print: { boardId: string };
   PasscodeSetup: undefined;

@@ -13,11 +13,12 @@ import { getProfileName } from '../utils/getProfileName';
 
 export function BackupScreen({
   navigation,
+  route,
 }: RootScreenProps<'Backup'>): ReactNode {
   const { t } = useTranslation();
   const profiles = useProfiles();
-  /** Null stands for all children. */
-  const [chosenProfile, setChosenProfile] = useState<ChildProfile | null>(null);
+  const { profileId } = route.params;
+  const chosenProfile = profiles.find(({ id }) => id === profileId) ?? null;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function getScopeName(profile: ChildProfile | null): string {
@@ -40,7 +41,7 @@ export function BackupScreen({
   return (
     <>
       <ExportPage
-        scope={{ kind: 'backup', profileId: chosenProfile?.id ?? null }}
+        scope={{ kind: 'backup', profileId }}
         scopePicker={scopePicker}
         onBack={navigation.goBack}
       />
@@ -53,7 +54,8 @@ export function BackupScreen({
             leading: profile && <Avatar imageId={profile.imageId} size={40} />,
             icon: profile ? undefined : Users,
             isChecked: profile?.id === chosenProfile?.id,
-            onPress: () => setChosenProfile(profile),
+            onPress: () =>
+              navigation.setParams({ profileId: profile?.id ?? null }),
           }))}
           onClose={() => setIsSheetOpen(false)}
         />

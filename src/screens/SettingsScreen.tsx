@@ -113,7 +113,7 @@ function BackupSection(): ReactNode {
               ? t('settings.noBackup')
               : t('settings.lastBackup', { date: format(lastBackupAt, 'PP') })
           }
-          onPress={() => navigation.navigate('Backup')}
+          onPress={() => navigation.navigate('Backup', { profileId: null })}
         />
         <ListRow
           kind="link"

@@ -5,6 +5,11 @@ import {
   dumpState,
   readManifest,
 } from '../support/archive';
+import {
+  enterPasscode,
+  seedPasscode,
+  unlockWithPasscode,
+} from '../support/lock';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/settle';
 import { findButton, pressButton, queryButton } from '../support/userActions';
@@ -149,6 +154,25 @@ test('with several children, one can be backed up alone', async () => {
 
   const [file] = phone.fileExchange.savedFiles;
   expect(file.name).toBe('Daybird backup Sam 2027-03-10.cwboard');
+  expect(readManifest(file).profiles).toMatchObject([{ name: 'Sam' }]);
+});
+
+test('the chosen child outlives a lock', async () => {
+  const app = await renderWithBoard(async services => {
+    await createSampleChild(services);
+    await seedPasscode(services);
+  });
+  await unlockWithPasscode();
+  await openBackupScreen();
+  await pressButton('Back up: All children');
+  await pressButton('Sam');
+
+  await app.backgroundApp();
+  await app.resumeApp();
+  await enterPasscode();
+  await pressButton('Share');
+
+  const [file] = app.phone.fileExchange.sharedFiles;
   expect(readManifest(file).profiles).toMatchObject([{ name: 'Sam' }]);
 });
 
