@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type FeelingCard,
   findMissingField,
@@ -9,6 +9,7 @@ import {
 } from '../domain/feelingSelection';
 import type { Board } from '../domain/types';
 import {
+  clearSelection,
   createSelectionStore,
   type SelectionStore,
   updateSelection,
@@ -16,7 +17,12 @@ import {
 import { QUESTION_AUDIO_IDS } from '../utils/feelingOptions';
 import { useSaveEntry } from './queries/historyQueries';
 import { useOnBackground } from './useOnBackground';
+import { useOnResume } from './useOnResume';
+import { useServices } from './useServices';
 import type { PlayVoice } from './useVoice';
+
+/** After this long in the background, the next taps belong to a new entry. */
+const SELECTION_TIMEOUT_MS = 10 * 60_000;
 
 interface ScaleSelection {
   store: SelectionStore;
@@ -35,9 +41,11 @@ export function useScaleSelection(
   guardTap: (action: () => void) => void,
 ): ScaleSelection {
   const navigation = useNavigation();
+  const { clock } = useServices().adapters;
   const { mutate, isPending, isError } = useSaveEntry(board);
   const [store] = useState(createSelectionStore);
   const [isFinished, setIsFinished] = useState(false);
+  const backgroundedAt = useRef(0);
 
   function saveSelection(callbacks?: {
     onSuccess(): void;
@@ -70,7 +78,17 @@ export function useScaleSelection(
 
   useEffect(() => playVoice(QUESTION_AUDIO_IDS.feeling), [playVoice]);
 
-  useOnBackground(() => saveSelection());
+  useOnBackground(() => {
+    backgroundedAt.current = clock.getTime();
+    saveSelection();
+  });
+
+  useOnResume(() => {
+    const backgroundMs = clock.getTime() - backgroundedAt.current;
+    if (backgroundMs >= SELECTION_TIMEOUT_MS && !isFinished) {
+      clearSelection(store);
+    }
+  });
 
   usePreventRemove(!isFinished, ({ data: { action } }) => {
     const leaveScreen = (): void => navigation.dispatch(action);

@@ -19,6 +19,10 @@ export function createSelectionStore(): SelectionStore {
   }));
 }
 
+export function clearSelection(store: SelectionStore): void {
+  updateSelection(store, { feeling: null, size: null, helper: null });
+}
+
 /** Another feeling or size gets a new `entryId`, so that a saved entry is never rewritten. */
 export function updateSelection(
   store: SelectionStore,

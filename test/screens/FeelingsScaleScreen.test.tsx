@@ -112,6 +112,20 @@ describe('leaving early', () => {
     ]);
   });
 
+  test('the same feeling after 10 minutes in the background is a new entry', async () => {
+    const app = await renderScale('Angry', SIZE);
+    await app.backgroundApp();
+    await app.advanceTime(10 * 60_000);
+    await app.resumeApp();
+
+    await pressSlowly(app, 'Angry', SIZE, 'Cuddle');
+
+    expect(listSavedEntries(app)).toMatchObject([
+      { helperLabel: null },
+      { helperLabel: 'Cuddle' },
+    ]);
+  });
+
   test('another feeling after the background leaves the saved entry as it was', async () => {
     const app = await renderScale('Angry', SIZE);
     await app.backgroundApp();
