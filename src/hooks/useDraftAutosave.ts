@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useDraftStore } from '../store/draftStore';
+import { hasOpenDraft, useDraftStore } from '../store/draftStore';
 import { usePersistDrafts } from './usePersistDrafts';
 import { useServices } from './useServices';
 
 const AUTOSAVE_DELAY_MS = 400;
 
-/** Stores the drafts shortly after each change, and at once in the background or when one closes. */
+/** Stores the drafts shortly after each change, and at once on a lifecycle change or when one closes. */
 export function useDraftAutosave(): void {
   const { adapters, media } = useServices();
   const persistDrafts = usePersistDrafts();
@@ -36,8 +36,9 @@ export function useDraftAutosave(): void {
       },
     );
     const unsubscribeFromLifecycle = adapters.appLifecycle.subscribe(
-      async state => {
-        if (state === 'background' && timeout !== undefined) {
+      async () => {
+        // Also with no new change, because the last write may have failed.
+        if (hasOpenDraft()) {
           await flushDrafts();
         }
       },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { filterChangedDrafts } from '../domain/drafts';
-import { useDraftStore } from '../store/draftStore';
+import { hasOpenDraft, useDraftStore } from '../store/draftStore';
 import { runDetached } from '../utils/logError';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useIsLocked } from './useLock';
@@ -27,20 +27,22 @@ export function useDraftRestoration(): void {
         setHasLoadedDrafts(true);
       }
     }
-    runDetached('loadDrafts', loadDrafts());
+    // The store outlives an Android activity, and is then newer than the database.
+    if (!hasOpenDraft()) {
+      runDetached('loadDrafts', loadDrafts());
+    }
   }, [drafts]);
 
   const reopenEditors = useEffectEvent(() => {
-    const openDrafts = useDraftStore.getState();
     const isEditorOpen = navigation
       .getState()
       ?.routes.some(
         ({ name }) => name === 'BoardEditor' || name === 'ItemEditor',
       );
-    if (isEditorOpen || (!openDrafts.board && !openDrafts.item)) {
+    if (isEditorOpen || !hasOpenDraft()) {
       return;
     }
-    const changedDrafts = filterChangedDrafts(openDrafts);
+    const changedDrafts = filterChangedDrafts(useDraftStore.getState());
     useDraftStore.setState(changedDrafts);
     if (changedDrafts.board) {
       navigation.navigate('BoardEditor');

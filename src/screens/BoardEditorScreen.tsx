@@ -8,11 +8,21 @@ export function BoardEditorScreen({
   navigation,
 }: RootScreenProps<'BoardEditor'>): ReactNode {
   const draft = useDraftStore(state => state.board);
+
+  function leaveAfterSave(): void {
+    // A restored draft can open above the Import screen of an "Open with" file.
+    if (navigation.getState().routes.at(-2)?.name === 'Import') {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Tabs', { screen: 'Home' });
+    }
+  }
+
   return draft ? (
     <BoardForm
       draft={draft}
       onBack={navigation.goBack}
-      onSaved={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      onSaved={leaveAfterSave}
     />
   ) : (
     <ClosedEditor />

@@ -29,6 +29,11 @@ export const useDraftStore = create<Drafts>(() => ({
   item: null,
 }));
 
+export function hasOpenDraft(): boolean {
+  const { board, item } = useDraftStore.getState();
+  return board !== null || item !== null;
+}
+
 export function startNewBoardDraft(
   profileId: string,
   template: BoardTemplate,

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { readFixture } from '../support/archive';
+import { renderWithBoards } from '../support/boards';
 import { buildSchedule } from '../support/boardTemplates';
 import {
   AUTOSAVE_MS,
@@ -8,15 +10,18 @@ import {
   renderBoardEditor,
   startSchedule,
 } from '../support/editor';
+import { holdFileWrites } from '../support/holdFileWrites';
 import {
   enterPasscode,
   seedPasscode,
   unlockWithPasscode,
 } from '../support/lock';
 import { renderApp } from '../support/renderApp';
+import { settle } from '../support/settle';
 import {
   longPressButton,
   pressButton,
+  pressButtons,
   queryButton,
   typeText,
 } from '../support/userActions';
@@ -74,6 +79,33 @@ describe('after the process is killed', () => {
     await app.restartApp();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('School');
+  });
+
+  test('a change that found storage full is kept once there is space', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const app = await renderBoardEditor();
+    app.phone.setStorageFull(true);
+    await typeText('Name', 'School');
+    await app.backgroundApp();
+    app.phone.setStorageFull(false);
+    await app.resumeApp();
+
+    await app.restartApp();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('School');
+  });
+
+  test('a file that launches the app is offered once the draft is saved', async () => {
+    const app = await renderBoardEditor();
+    await typeText('Name', 'School');
+    await app.backgroundApp();
+    await app.killApp();
+    app.phone.fileExchange.openFile(readFixture());
+    await app.restartApp();
+
+    await pressButton('Save');
+
+    expect(queryButton('Import')).toBeOnTheScreen();
   });
 
   test('a draft stays hidden until the app is unlocked', async () => {
@@ -151,4 +183,43 @@ test('a failed draft write does not block the camera', async () => {
 
   expect(warn).toHaveBeenCalledWith('persistDrafts failed:', expect.anything());
   expect(listMediaFiles(app)).toHaveLength(1);
+});
+
+test('a photo outlasts a new Android activity behind the camera', async () => {
+  const app = await renderBoardEditor();
+  await pressButton('New step');
+  await typeText('Label', 'Pool');
+  const closeCamera = app.phone.appLifecycle.holdNextSystemScreen();
+  await pressButton('Camera');
+
+  await app.recreateActivity();
+  await settle(closeCamera);
+  await pressButtons('Save', 'Save');
+
+  expect(
+    app.phone.database.query(
+      "SELECT imageId FROM board_items WHERE label = 'Pool'",
+    ),
+  ).toEqual([{ imageId: expect.any(String) }]);
+});
+
+test('a board picture that arrives after its board was left does not go to the next board', async () => {
+  const app = await renderWithBoards(
+    buildSchedule(),
+    buildSchedule({ name: 'Evening' }),
+  );
+  await openBoardEditor();
+  await pressButton(/^Board picture/);
+  const resumeWrites = holdFileWrites(app.phone);
+  await pressButton('Gallery');
+  await app.pressBack();
+  await pressButton('Back');
+  await openBoardEditor('Evening');
+
+  await settle(resumeWrites);
+  await pressButton('Save');
+
+  expect(
+    app.phone.database.query('SELECT DISTINCT coverImageId FROM boards'),
+  ).toEqual([{ coverImageId: null }]);
 });

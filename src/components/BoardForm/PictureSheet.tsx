@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BoardValues } from '../../domain/boardDraft';
 import { useLayout } from '../../hooks/useLayout';
 import { usePersistDrafts } from '../../hooks/usePersistDrafts';
-import { updateBoardOptions } from '../../store/draftStore';
+import { updateBoardOptions, useDraftStore } from '../../store/draftStore';
 import { CARD_GAP, spacing } from '../../theme';
 import { Button } from '../Button';
 import { PictureField } from '../PictureField';
@@ -27,9 +27,13 @@ export function PictureSheet({
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const persistDrafts = usePersistDrafts();
+  const boardId = useDraftStore(state => state.board?.boardId);
 
   function setPicture(imageId: string | null): void {
-    updateBoardOptions({ [field]: imageId });
+    // A photo can arrive after the adult has left this board and opened another.
+    if (useDraftStore.getState().board?.boardId === boardId) {
+      updateBoardOptions({ [field]: imageId });
+    }
     onClose();
   }
 
