@@ -22,12 +22,21 @@ import {
   useFilterBoard,
   useHistoryStatistics,
 } from '../hooks/queries/historyQueries';
-import { useCurrentProfile } from '../hooks/queries/profileQueries';
+import {
+  useCurrentProfile,
+  useProfiles,
+} from '../hooks/queries/profileQueries';
 import { useHistoryDeletion } from '../hooks/useHistoryDeletion';
 import { useLayout } from '../hooks/useLayout';
 import { useTodayStart } from '../hooks/useTodayStart';
+import { getProfileName } from '../utils/getProfileName';
 
-function ChildHistory({ profileId }: { profileId: string }): ReactNode {
+interface ChildHistoryProps {
+  profileId: string;
+  title: string;
+}
+
+function ChildHistory({ profileId, title }: ChildHistoryProps): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const todayStart = useTodayStart();
@@ -119,7 +128,7 @@ function ChildHistory({ profileId }: { profileId: string }): ReactNode {
     </>
   );
   return (
-    <Screen header={<AppBar title={t('history.title')} actions={actions} />}>
+    <Screen header={<AppBar title={title} actions={actions} />}>
       {renderContent()}
       {openFeeling && (
         <FeelingSheet
@@ -148,7 +157,12 @@ function ChildHistory({ profileId }: { profileId: string }): ReactNode {
 }
 
 export function HistoryScreen(): ReactNode {
-  const profileId = useCurrentProfile().id;
+  const { t } = useTranslation();
+  const profile = useCurrentProfile();
+  const title =
+    useProfiles().length > 1
+      ? t('history.childTitle', { name: getProfileName(profile) })
+      : t('history.title');
   // The key drops the filter and all loaded data when the child changes.
-  return <ChildHistory key={profileId} profileId={profileId} />;
+  return <ChildHistory key={profile.id} profileId={profile.id} title={title} />;
 }

@@ -15,6 +15,7 @@ import {
   type HistoryFilter,
   type HistoryStatistics,
 } from '../domain/feelingStatistics';
+import { getSafeFileStem } from '../domain/fileName';
 import type { Board, FeelingEntry } from '../domain/types';
 import { i18n } from '../i18n';
 import type { CoreServices } from './coreServices';
@@ -72,6 +73,20 @@ export interface HistoryService {
 export function createHistoryService(core: CoreServices): HistoryService {
   const { database, media } = core;
   const { clock, fileStorage } = core.adapters;
+
+  async function getCsvFileName(
+    profileId: string,
+    now: number,
+  ): Promise<string> {
+    const allProfiles = await database.read(({ profiles }) =>
+      profiles.listAll(),
+    );
+    const title = i18n.t('history.export.fileName', {
+      name: allProfiles.find(({ id }) => id === profileId)?.name ?? '',
+      date: lightFormat(now, 'yyyy-MM-dd'),
+    });
+    return `${getSafeFileStem(title, i18n.t('history.title'))}.csv`;
+  }
 
   return {
     saveEntry(entryId, board, selection) {
@@ -154,7 +169,7 @@ export function createHistoryService(core: CoreServices): HistoryService {
             await boards.listByProfile(filter.profileId),
           ),
         );
-        const path = `${directory}/${i18n.t('history.export.fileName')} ${lightFormat(now, 'yyyy-MM-dd')}.csv`;
+        const path = `${directory}/${await getCsvFileName(filter.profileId, now)}`;
         await fileStorage.writeText(path, csv);
         return { path, mime: 'text/csv' };
       }),

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listBoardNames, readFixture } from '../support/archive';
+import { holdFileWrites } from '../support/holdFileWrites';
 import {
   enterPasscode,
   queryKeypad,
@@ -86,9 +87,7 @@ test('an import that the lock interrupts finishes, and is not offered again', as
   const app = await renderApp({ seed: seedPasscode });
   await unlockWithPasscode();
   await settle(() => app.phone.fileExchange.openFile(readFixture()));
-  let resumeWrites;
-  const writesResumed = new Promise(resolve => (resumeWrites = resolve));
-  app.phone.fileStorage.onChange = () => writesResumed;
+  const resumeWrites = holdFileWrites(app.phone);
 
   await pressButton('Import');
   await app.backgroundApp();
@@ -98,6 +97,20 @@ test('an import that the lock interrupts finishes, and is not offered again', as
   expect(listBoardNames(app.phone)).toEqual(['Swim lesson']);
   expect(queryKeypad()).toBeNull();
   expect(queryButton('Import')).toBeNull();
+});
+
+test('an import that fails after Back shows a message', async () => {
+  const { phone } = await renderImportScreen();
+  const resumeWrites = holdFileWrites(phone);
+  await pressButton('Import');
+  await pressButton('Back');
+
+  phone.database.failNextCommit();
+  await settle(resumeWrites);
+
+  expect(
+    screen.getByText(/^Nothing was imported. Storage is full/),
+  ).toBeOnTheScreen();
 });
 
 test('after storage was full, Retry imports the file', async () => {

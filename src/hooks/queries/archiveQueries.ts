@@ -6,9 +6,13 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { OpenedArchive } from '../../services/archive/openArchive';
 import type { ExportScope } from '../../services/archive/planExport';
 import type { ExportPreview } from '../../services/archiveService';
+import { showToast } from '../../store/toastStore';
+import { getErrorMessage } from '../../utils/getErrorMessage';
 import { useServices } from '../useServices';
 import { ALL_QUERIES } from './queryKeys';
 import { useRequestAlertPermission } from './timerQueries';
@@ -26,11 +30,22 @@ export function useExportPreview(
   });
 }
 
-/** `onImported` also runs when the screen was unmounted during the import. */
+/**
+ * When the screen is unmounted during the import, `onImported` still runs and a
+ * failure shows a toast.
+ */
 export function useImportArchive(
   onImported: (archive: OpenedArchive) => void,
 ): UseMutationResult<void, Error, OpenedArchive> {
+  const { t } = useTranslation();
   const requestAlertPermission = useRequestAlertPermission();
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
   return useMutation({
     mutationKey: IMPORT_MUTATION_KEY,
     mutationFn: archive => archive.importContent(),
@@ -38,6 +53,12 @@ export function useImportArchive(
       onImported(archive);
       if (archive.hasAnyTimer) {
         requestAlertPermission();
+      }
+    },
+    onError(error) {
+      if (!isMounted.current) {
+        const cause = getErrorMessage(error, t('import.failed'));
+        showToast(t('import.failedNotice', { cause }), 'error');
       }
     },
     meta: { invalidates: [ALL_QUERIES], errorMessage: null },

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
+import { FOX } from '../../support/boardTemplates';
 import { pressSlowly, renderHistory } from '../../support/feelings';
-import { createOldEntry, SAD_ENTRY } from '../../support/historyData';
+import {
+  createOldEntry,
+  SAD_ENTRY,
+  seedHistory,
+} from '../../support/historyData';
+import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 function readSharedCsv({ phone }) {
@@ -36,4 +42,35 @@ test('the export shows a message when sharing fails', async () => {
   await pressSlowly(app, 'Export history', 'Share');
 
   expect(screen.getByText(/^The file could not be sent/)).toBeOnTheScreen();
+});
+
+describe('with several children', () => {
+  async function renderSecondChild(name: string) {
+    const app = await renderApp({
+      async seed(services) {
+        const id = await services.profiles.saveProfile(null, { ...FOX, name });
+        await seedHistory(services, id, [{}]);
+        await services.settings.updateSettings({ currentProfileId: id });
+      },
+    });
+    await pressSlowly(app, 'History');
+    return app;
+  }
+
+  test('the title names the child', async () => {
+    await renderSecondChild('Fox');
+
+    expect(screen.getByText("Fox's feelings")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Fox', 'Feelings history Fox 2027-03-10.csv'],
+    ['Fox 2/B', 'Feelings history Fox 2 B 2027-03-10.csv'],
+  ])('the file of %s is named %s', async (name, expectedFileName) => {
+    const app = await renderSecondChild(name);
+
+    await pressSlowly(app, 'Export history', 'Share');
+
+    expect(app.phone.fileExchange.sharedFiles[0].name).toBe(expectedFileName);
+  });
 });
