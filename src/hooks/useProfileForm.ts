@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findUnusedAvatarId } from '../domain/avatars';
 import { MAX_PROFILE_NAME_LENGTH } from '../domain/limits';
@@ -57,6 +57,8 @@ export function useProfileForm(profileId: string | null): ProfileForm {
   });
   const changes = useProfileDraft(profileId);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  /** `isSaving` is true only from the next render, which a double tap can precede. */
+  const hasSaveStarted = useRef(false);
   const allowLeaving = useDiscardPrompt(changes !== undefined, () => {
     clearProfileDraft(profileId);
     runDetached(
@@ -88,7 +90,7 @@ export function useProfileForm(profileId: string | null): ProfileForm {
   }
 
   function confirmDeletion(
-    { boardCount, entryCount }: ProfileContents,
+    { boardCount, entryCount, libraryItemCount }: ProfileContents,
     id: string,
   ): void {
     requestConfirmation({
@@ -99,6 +101,9 @@ export function useProfileForm(profileId: string | null): ProfileForm {
       message: t('profiles.deleteMessage', {
         boards: t('profiles.boardCount', { count: boardCount }),
         entries: t('profiles.entryCount', { count: entryCount }),
+        libraryItems: t('profiles.libraryItemCount', {
+          count: libraryItemCount,
+        }),
       }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
@@ -115,8 +120,17 @@ export function useProfileForm(profileId: string | null): ProfileForm {
     changeValues: newChanges => changeProfileDraft(profileId, newChanges),
     saveProfile() {
       setHasTriedToSave(true);
-      if (nameError === null) {
-        saveMutation.mutate({ ...values, name }, { onSuccess: leaveScreen });
+      if (nameError === null && !hasSaveStarted.current) {
+        hasSaveStarted.current = true;
+        saveMutation.mutate(
+          { ...values, name },
+          {
+            onSuccess: leaveScreen,
+            onError() {
+              hasSaveStarted.current = false;
+            },
+          },
+        );
       }
     },
     requestDeletion() {

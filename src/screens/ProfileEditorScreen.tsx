@@ -21,12 +21,13 @@ import { spacing } from '../theme';
 
 const AVATAR_SIZE = 76;
 
-export function ProfileEditorScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ProfileEditor'>): ReactNode {
+interface ProfileEditorProps {
+  profileId: string | null;
+  onBack(): void;
+}
+
+function ProfileEditor({ profileId, onBack }: ProfileEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { profileId } = route.params;
   const form = useProfileForm(profileId);
   const { values, changeValues } = form;
 
@@ -86,11 +87,26 @@ export function ProfileEditorScreen({
       isScrollable
       title={t(profileId === null ? 'profiles.add' : 'profiles.edit')}
       isSaving={form.isSaving}
-      onBack={navigation.goBack}
+      onBack={onBack}
       onSave={form.saveProfile}
     >
       <Columns first={identity} second={options} />
     </EditorFrame>
+  );
+}
+
+export function ProfileEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ProfileEditor'>): ReactNode {
+  const { profileId } = route.params;
+  // A tap on a second child during the transition changes the parameters in place.
+  return (
+    <ProfileEditor
+      key={profileId}
+      profileId={profileId}
+      onBack={navigation.goBack}
+    />
   );
 }
 

@@ -9,6 +9,8 @@ export type ProfileOptions = Omit<ChildProfile, 'id' | 'sortIndex'>;
 export interface ProfileContents {
   boardCount: number;
   entryCount: number;
+  /** Excludes the items for all children, which outlive this one. */
+  libraryItemCount: number;
 }
 
 export interface ProfileService {
@@ -56,9 +58,12 @@ export function createProfileService(
     },
 
     countContents: profileId =>
-      database.read(async ({ boards, entries }) => ({
+      database.read(async ({ boards, entries, libraryItems }) => ({
         boardCount: (await boards.listByProfile(profileId)).length,
         entryCount: await entries.countMatches({ profileId, boardId: null }),
+        libraryItemCount: (await libraryItems.listVisibleTo(profileId)).filter(
+          item => item.profileId === profileId,
+        ).length,
       })),
 
     async deleteProfile(profileId) {
