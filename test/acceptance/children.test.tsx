@@ -113,7 +113,7 @@ describe('child profiles', () => {
 
     expect(
       screen.getByText(
-        /Their 1 board, 0 logged feelings, 0 library items, photos and recordings/,
+        /Their 1 board, 0 logged feelings and 0 library items will be deleted/,
       ),
     ).toBeOnTheScreen();
   });

@@ -119,5 +119,7 @@ test('deleting a child first counts their library items', async () => {
 
   await pressButtons(/^My child/, 'Delete this child');
 
-  expect(screen.getByText(/, 1 library item, /)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/ and 1 library item will be deleted/),
+  ).toBeOnTheScreen();
 });

@@ -58,6 +58,26 @@ async function loadOldEntries(page: Page): Promise<void> {
   });
 }
 
+async function loadNamedChildren(page: Page): Promise<void> {
+  await seedPreview(
+    page,
+    async ({ services, profileId, createSampleBoards }) => {
+      await createSampleBoards();
+      const options = {
+        imageId: null,
+        isVoiceEnabled: true,
+        isMotionReduced: false,
+        isCountdownVisible: true,
+      };
+      await services.profiles.saveProfile(profileId, {
+        ...options,
+        name: 'Alexandria Catherine',
+      });
+      await services.profiles.saveProfile(null, { ...options, name: 'Jo' });
+    },
+  );
+}
+
 async function pressInNewestEntry(page: Page, name: RegExp): Promise<void> {
   await loadSampleBoards(page);
   await findControl(page, 'History').click();
@@ -110,6 +130,7 @@ export const scenes: Scene[] = [
   },
   createScene('history-week', ['History']),
   createScene('history-month', ['History', '30 days']),
+  createScene('history-two-children', ['History'], loadNamedChildren),
   createScene('history-period-empty', ['History'], loadOldEntries),
   createScene('history-feeling', ['History', '30 days', /^Worried, size/]),
   createScene('history-filter', ['History', 'Board: All boards']),
