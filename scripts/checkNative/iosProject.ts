@@ -97,7 +97,12 @@ export function checkIosBuildSettings(): void {
   assert.deepEqual(readPlist('Daybird.entitlements'), {
     'com.apple.developer.usernotifications.time-sensitive': true,
   });
-  const orientations = readPlist('Info.plist').UISupportedInterfaceOrientations;
+  const info = readPlist('Info.plist');
+  assert(
+    info.UIApplicationSceneManifest,
+    'Info.plist has no UIApplicationSceneManifest, which the iOS 27 SDK requires',
+  );
+  const orientations = info.UISupportedInterfaceOrientations;
   assert(
     Array.isArray(orientations) && orientations.length === 4,
     'Info.plist does not allow all four orientations',
