@@ -10,6 +10,10 @@ export class FakeAppLifecycle implements AppLifecycle {
   private readonly changes = new Emitter<LifecycleState>();
   private nextSystemScreenClosed: Promise<void> | null = null;
 
+  isPausedBySystemUi(): boolean {
+    return true;
+  }
+
   getState(): LifecycleState {
     return this.state;
   }

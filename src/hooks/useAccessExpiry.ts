@@ -27,8 +27,9 @@ export function useAccessExpiry(isActive: boolean, listener: () => void): void {
     // The exemption is decided when the app leaves: Android may resolve a
     // picker's call before or after it reports the return to the foreground.
     function checkLifecycle(): void {
-      const hasLeftApp =
-        appLifecycle.getState() === 'background' && !systemUi.isSystemUiOpen();
+      const isExempt =
+        appLifecycle.isPausedBySystemUi() && systemUi.isSystemUiOpen();
+      const hasLeftApp = appLifecycle.getState() === 'background' && !isExempt;
       if (hasLeftApp || isIdle()) {
         onExpire();
       }

@@ -164,6 +164,16 @@ describe("the app's own file picker", () => {
     expect(getLockState()).toBe('unlocked');
   });
 
+  test('locks in the background where it does not pause the app, as on iOS', async () => {
+    const app = await renderUnlockedApp();
+    jest
+      .spyOn(app.phone.appLifecycle, 'isPausedBySystemUi')
+      .mockReturnValue(false);
+    await pressButton('Settings');
+    await pressButton('Import');
+    expect(getLockState()).toBe('locked');
+  });
+
   test('locks after five minutes, although no JS timer ran', async () => {
     const { app, closePicker } = await openPicker();
     await app.advanceTime(5 * MINUTE_MS);

@@ -1,4 +1,4 @@
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 import type { AppLifecycle, LifecycleState } from '../appLifecycle';
 
 function getLifecycleState(status: AppStateStatus): LifecycleState {
@@ -6,6 +6,7 @@ function getLifecycleState(status: AppStateStatus): LifecycleState {
 }
 
 export const appLifecycle: AppLifecycle = {
+  isPausedBySystemUi: () => Platform.OS === 'android',
   getState: () => getLifecycleState(AppState.currentState),
   subscribe(listener) {
     let previousState = getLifecycleState(AppState.currentState);
