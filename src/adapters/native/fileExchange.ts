@@ -13,6 +13,10 @@ import { fileStorage } from './fileStorage';
 import { getFileName, getFilePath, getFileUri, isFileUri } from './fileUri';
 import { createOpenedFileSubscriber } from './openedFiles';
 import { runModalController } from './runModalController';
+import { runWithResumeTimeout } from './runWithResumeTimeout';
+
+/** react-native-share ignores every activity result but OK and CANCELED. */
+const SHARE_RESULT_TIMEOUT_MS = 1000;
 
 /** The picker rejects on cancel; this returns null instead. */
 async function runPicker<Result>(
@@ -48,14 +52,11 @@ function copyExternalFile(
 }
 
 async function shareFile({ path, mime }: TemporaryFile): Promise<SendResult> {
-  const { success } = await runModalController(() =>
-    Share.open({
-      url: getFileUri(path),
-      type: mime,
-      failOnCancel: false,
-    }),
+  const options = { url: getFileUri(path), type: mime, failOnCancel: false };
+  const result = await runModalController(() =>
+    runWithResumeTimeout(() => Share.open(options), SHARE_RESULT_TIMEOUT_MS),
   );
-  if (success) {
+  if (result?.success) {
     return 'sent';
   }
   // On Android `success` is the chosen app's activity result. The library's

@@ -12,6 +12,8 @@ const { fs } = BlobUtil;
 const STORAGE_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space/i;
 /** A write that fails with less free space than this failed for lack of it. */
 const MIN_FREE_BYTES = 16 * 1024 * 1024;
+/** Android's free space includes blocks that only the system may use, commonly this many. */
+const ANDROID_RESERVED_BYTES = 128 * 1024 * 1024;
 
 /** On iOS, "Application Support" has a space, which breaks backup exclusion. */
 function getDataDirectory(): string {
@@ -40,9 +42,10 @@ export async function classifyWriteError(
   error: unknown,
   path: string,
 ): Promise<unknown> {
+  const reservedBytes = Platform.OS === 'android' ? ANDROID_RESERVED_BYTES : 0;
   const isStorageFull =
     STORAGE_FULL_PATTERN.test(String(error)) ||
-    (await getFreeBytes()) < MIN_FREE_BYTES;
+    (await getFreeBytes()) - reservedBytes < MIN_FREE_BYTES;
   return isStorageFull
     ? new StorageFullError(`writing ${path}`, { cause: error })
     : error;

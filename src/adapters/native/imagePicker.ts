@@ -2,16 +2,18 @@ import {
   launchCamera,
   launchImageLibrary,
   type Asset,
+  type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
 import { MAX_IMAGE_PIXELS } from '../../domain/limits';
 import type { TemporaryFile } from '../../domain/types';
-import type { ImagePicker, ImagePickResult } from '../imagePicker';
+import type { ImageOrigin, ImagePicker, ImagePickResult } from '../imagePicker';
 import { classifyWriteError, fileStorage } from './fileStorage';
 import { getFileName, getFilePath } from './fileUri';
 import { permissions } from './permissions';
 import { inspectPhoto } from './photoInspection';
 import { runModalController } from './runModalController';
+import { runWithResumeTimeout } from './runWithResumeTimeout';
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -21,7 +23,12 @@ const PICKER_OPTIONS: OptionsCommon = {
   // orientation and drops all other metadata.
   quality: 0.8,
   assetRepresentationMode: 'compatible',
+  // A swipe on an iOS sheet can make the library call back twice, which crashes.
+  presentationStyle: 'fullScreen',
 };
+
+/** On Android the library never calls back after an OutOfMemoryError. */
+const PICKER_RESULT_TIMEOUT_MS = 60_000;
 
 const ANDROID_CACHE_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
@@ -61,6 +68,26 @@ async function acceptAsset(asset: Asset, path: string): Promise<TemporaryFile> {
   }
 }
 
+/** On Android the library crashes when it cannot create the camera's file. */
+async function assertCacheWritable(): Promise<void> {
+  const probePath = `${fileStorage.cacheDirectory}/write-probe`;
+  await fileStorage.writeText(probePath, '');
+  await fileStorage.removePath(probePath);
+}
+
+async function launchPicker(origin: ImageOrigin): Promise<ImagePickerResponse> {
+  const launch = origin === 'camera' ? launchCamera : launchImageLibrary;
+  const response = await runModalController(() =>
+    runWithResumeTimeout(
+      () => launch(PICKER_OPTIONS),
+      PICKER_RESULT_TIMEOUT_MS,
+    ),
+  );
+  return (
+    response ?? { errorMessage: `no result in ${PICKER_RESULT_TIMEOUT_MS} ms` }
+  );
+}
+
 export const imagePicker: ImagePicker = {
   async pickImage(origin): Promise<ImagePickResult> {
     // On iOS a denied camera opens as a black view and reports no error.
@@ -71,9 +98,9 @@ export const imagePicker: ImagePicker = {
       return { status: 'denied' };
     }
 
-    const launch = origin === 'camera' ? launchCamera : launchImageLibrary;
+    await assertCacheWritable();
     const { assets, didCancel, errorCode, errorMessage } =
-      await runModalController(() => launch(PICKER_OPTIONS));
+      await launchPicker(origin);
     if (didCancel) {
       return { status: 'cancelled' };
     }

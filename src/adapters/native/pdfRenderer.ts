@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { lightColors } from '../../theme/colors';
 import type { PdfRenderer } from '../pdfRenderer';
@@ -15,12 +16,16 @@ function getBundledImageUri(asset: number): string {
     : location.uri;
 }
 
-/** The iOS web view can read no file outside the app bundle. */
-async function getDataUri(path: string): Promise<string | null> {
+async function getPhotoUri(path: string): Promise<string | null> {
   if ((await fileStorage.getFileSize(path)) === null) {
     return null;
   }
-  // Both web views pick the raster decoder from the bytes, not from this type.
+  // Android's WebView drops a page above 20 MiB, so photos stay out of it.
+  if (Platform.OS === 'android') {
+    return fileStorage.getFileUri(path);
+  }
+  // The iOS web view can read no file outside the app bundle. It picks the
+  // raster decoder from the bytes, not from this type.
   return `data:image/jpeg;base64,${await readBase64(path)}`;
 }
 
@@ -28,7 +33,7 @@ export const pdfRenderer: PdfRenderer = {
   async getImageUri(source) {
     return source.kind === 'bundled'
       ? getBundledImageUri(source.asset)
-      : getDataUri(source.path);
+      : getPhotoUri(source.path);
   },
   async renderPdf({ html, pageWidth, pageHeight, targetPath }) {
     // With no `directory`, the file gets a unique name in private temporary

@@ -1,12 +1,12 @@
 import { AppState } from 'react-native';
 import { appLifecycle } from '../../../src/adapters/native/appLifecycle';
+import { emitAppStatuses } from './support/appState';
 
 function collectStates(statuses: string[]) {
   AppState.currentState = 'active';
   const states: string[] = [];
   appLifecycle.subscribe(state => states.push(state));
-  const [, emitStatus] = jest.mocked(AppState.addEventListener).mock.lastCall;
-  statuses.forEach(status => emitStatus(status));
+  emitAppStatuses(...statuses);
   return states;
 }
 

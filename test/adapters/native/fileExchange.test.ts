@@ -2,6 +2,7 @@ import { pick, saveDocuments } from '@react-native-documents/picker';
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
 import { createFileExchange } from '../../../src/adapters/native/fileExchange';
+import { emitAppStatuses } from './support/appState';
 import { disk, resetDisk } from './support/blobUtilMock';
 import {
   createNativeError,
@@ -73,6 +74,17 @@ describe('picking', () => {
 });
 
 describe('sharing', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('on Android, no result after the return means unknown', async () => {
+    jest.useFakeTimers();
+    jest.mocked(Share.open).mockReturnValue(new Promise(jest.fn()));
+    const result = exchange.shareFile(BOARD_FILE);
+    emitAppStatuses('background', 'active');
+    await jest.runAllTimersAsync();
+    expect(await result).toBe('unknown');
+  });
+
   test('passes an encoded URL and the type', async () => {
     jest.mocked(Share.open).mockResolvedValue({ success: true, message: '' });
     await exchange.shareFile(BOARD_FILE);

@@ -3,7 +3,13 @@ import { request } from 'react-native-permissions';
 import sharp from 'sharp';
 import { imagePicker } from '../../../src/adapters/native/imagePicker';
 import { StorageFullError } from '../../../src/domain/errors';
-import { CACHE_DIRECTORY, disk, resetDisk } from './support/blobUtilMock';
+import { emitAppStatuses } from './support/appState';
+import {
+  blobUtil,
+  CACHE_DIRECTORY,
+  disk,
+  resetDisk,
+} from './support/blobUtilMock';
 import { setPlatform } from './support/platform';
 
 jest.mock(
@@ -45,6 +51,8 @@ beforeEach(() => {
   resetDisk();
   setPlatform('android');
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('asks for a re-encoded photo of at most 1024 px', async () => {
   await setPickedImage();
@@ -152,4 +160,41 @@ test("removes Android's copy of the original when the picker fails", async () =>
   jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'others' });
   await expect(imagePicker.pickImage('gallery')).rejects.toThrow('no image');
   expect(disk.files.size).toBe(0);
+});
+
+test('opens the iOS picker full screen, where it cannot be swiped away', async () => {
+  await setPickedImage();
+  await imagePicker.pickImage('gallery');
+  expect(launchImageLibrary).toHaveBeenCalledWith(
+    expect.objectContaining({ presentationStyle: 'fullScreen' }),
+  );
+});
+
+test('does not open the camera when no file can be created', async () => {
+  jest
+    .spyOn(blobUtil.fs, 'writeFile')
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(imagePicker.pickImage('camera')).rejects.toThrow(
+    StorageFullError,
+  );
+  expect(launchCamera).not.toHaveBeenCalled();
+});
+
+test('rejects when the Android picker never calls back', async () => {
+  jest.useFakeTimers();
+  jest.mocked(launchImageLibrary).mockImplementation(() => {
+    emitAppStatuses('background', 'active');
+    return new Promise(jest.fn());
+  });
+  const result = imagePicker.pickImage('gallery').catch(String);
+  await jest.runAllTimersAsync();
+  expect(await result).toContain('no result in 60000 ms');
+});
+
+test("reports a failure as full storage when only Android's reserve is free", async () => {
+  await setPickedImage(undefined, { width: 4000 });
+  disk.freeBytes = 128 * 1024 * 1024;
+  await expect(imagePicker.pickImage('gallery')).rejects.toThrow(
+    StorageFullError,
+  );
 });

@@ -3,6 +3,7 @@ import { pdfRenderer } from '../../../src/adapters/native/pdfRenderer';
 import { StorageFullError } from '../../../src/domain/errors';
 import { createBundledSource } from './support/assets';
 import { disk, resetDisk } from './support/blobUtilMock';
+import { setPlatform } from './support/platform';
 
 jest.mock(
   'react-native-blob-util',
@@ -45,12 +46,19 @@ test.each([
   },
 );
 
-test('embeds a private photo', async () => {
-  disk.files.set('/media/photo.jpg', 'abc');
-  expect(
-    await pdfRenderer.getImageUri({ kind: 'file', path: '/media/photo.jpg' }),
-  ).toBe('data:image/jpeg;base64,YWJj');
-});
+test.each([
+  ['ios', 'data:image/jpeg;base64,YWJj'],
+  ['android', 'file:///media/photo.jpg'],
+] as const)(
+  'on %s, a private photo has the URI %s',
+  async (os, expectedUri) => {
+    setPlatform(os);
+    disk.files.set('/media/photo.jpg', 'abc');
+    expect(
+      await pdfRenderer.getImageUri({ kind: 'file', path: '/media/photo.jpg' }),
+    ).toBe(expectedUri);
+  },
+);
 
 test('returns null for a missing photo', async () => {
   expect(

@@ -35,6 +35,7 @@
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
     <uses-feature android:name="android.hardware.camera" android:required="false" />
 
+    <!-- largeHeap: Android 7 decodes a picked photo at full size on the Java heap. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -42,6 +43,7 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:largeHeap="true"
         android:resizeableActivity="true"
         android:roundIcon="@mipmap/ic_launcher_round"
         android:supportsRtl="false"
