@@ -3,10 +3,13 @@ import type { TestContext } from 'node:test';
 import type { Page } from 'playwright-core';
 import { getNamePattern } from './controls';
 import { openPreview } from './openPreview';
-import { loadSampleBoards, waitUntilIdle } from './previewPage';
+import {
+  loadSampleBoards,
+  waitForTapGuard,
+  waitUntilIdle,
+} from './previewPage';
 
 const MAX_TAB_COUNT = 150;
-const TAP_GUARD_MS = 550;
 
 export function openChromebook(context: TestContext): Promise<Page> {
   return openPreview(context, { viewport: { width: 1366, height: 768 } });
@@ -44,7 +47,7 @@ export async function activateControls(
   for (const label of labels) {
     await focusControl(page, label);
     await page.keyboard.press('Enter');
-    await page.waitForTimeout(TAP_GUARD_MS);
+    await waitForTapGuard(page);
   }
 }
 

@@ -8,6 +8,7 @@ const ACTION_TIMEOUT_MS = 30_000;
 const NAVIGATION_TIMEOUT_MS = 300_000;
 const IDLE_FRAME_COUNT = 8;
 const MAX_FRAME_COUNT = 600;
+const TAP_GUARD_MS = 500;
 
 export interface PreviewOptions extends BrowserContextOptions {
   /** Shows the control panel and notification tray above the app. */
@@ -43,6 +44,12 @@ export async function waitUntilIdle(page: Page): Promise<void> {
     },
     { idleFrameCount: IDLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
   );
+}
+
+/** Waits until a player that has just opened or been tapped accepts a tap. */
+export async function waitForTapGuard(page: Page): Promise<void> {
+  await waitUntilIdle(page);
+  await page.waitForTimeout(TAP_GUARD_MS);
 }
 
 /** Restarts the app on the same data. */

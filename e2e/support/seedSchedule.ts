@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { pressControls } from './controls';
 import type { VisibleStepCount } from '../../src/domain/types';
-import { seedPreview } from './previewPage';
+import { seedPreview, waitForTapGuard } from './previewPage';
 
 export interface ScheduleSeed {
   name?: string;
@@ -42,6 +42,7 @@ export async function openSchedule(
     { ...seed, name },
   );
   await pressControls(page, name);
+  await waitForTapGuard(page);
 }
 
 /** Taps the current step's check mark `stepCount` times, past the tap guard. */
@@ -54,6 +55,6 @@ export async function finishSteps(
       .getByRole('button', { name: /^Finish / })
       .first()
       .click();
-    await page.waitForTimeout(600);
+    await waitForTapGuard(page);
   }
 }

@@ -41,7 +41,8 @@ export function useScheduleActions(
   const { t } = useTranslation();
   const { clock } = useServices().adapters;
   const mutations = useScheduleMutations(boardId);
-  const guardTap = useTapGuard();
+  // A check mark can appear under the finger that tapped the board on Home.
+  const guardTap = useTapGuard({ isActiveOnMount: true });
   const runAsAdult = useAdultAction();
 
   return useMemo(() => {

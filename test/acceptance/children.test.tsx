@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { finishSteps, renderPlayer, renderWithBoards } from '../support/boards';
+import {
+  finishSteps,
+  renderPlayer,
+  renderWithBoards,
+  TAP_GUARD_MS,
+} from '../support/boards';
 import { buildSchedule, buildStockItems, FOX } from '../support/boardTemplates';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/settle';
@@ -176,6 +181,7 @@ describe('comfort', () => {
       buildSchedule({}, buildStockItems('step', ['wake_up'])),
     );
     await toggleComfortOption('Reduced motion');
+    await app.advanceTime(TAP_GUARD_MS);
 
     await finishSteps(app, 'Wake up');
 

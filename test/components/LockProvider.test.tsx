@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { finishSteps } from '../support/boards';
+import { finishSteps, openPlayer } from '../support/boards';
 import { allowConsoleErrors } from '../support/consoleErrors';
 import {
   enterPasscode,
@@ -185,7 +185,7 @@ describe("the app's own file picker", () => {
 describe('an adult action in a player', () => {
   async function authorizeReset() {
     const app = await renderLockedApp();
-    await pressButton('Morning routine');
+    await openPlayer(app, 'Morning routine');
     await finishSteps(app, 'Wake up');
     await pressButton('Reset');
     await enterPasscode();

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import type { BoardTemplate } from '../../src/domain/boardTemplate';
 import { buildSchedule } from './boardTemplates';
-import { renderApp } from './renderApp';
+import { renderApp, type TestApp } from './renderApp';
 import { pressButton } from './userActions';
 
 export const TAP_GUARD_MS = 500;
@@ -18,9 +18,18 @@ export function renderWithBoards(...templates: BoardTemplate[]) {
   });
 }
 
+/** Opens a board from Home and waits until its player accepts taps. */
+export async function openPlayer(
+  app: TestApp,
+  name: string | RegExp,
+): Promise<void> {
+  await pressButton(name);
+  await app.advanceTime(TAP_GUARD_MS);
+}
+
 export async function renderPlayer(template = buildSchedule()) {
   const app = await renderWithBoards(template);
-  await pressButton(template.options.name);
+  await openPlayer(app, template.options.name);
   return app;
 }
 

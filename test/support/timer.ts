@@ -4,6 +4,7 @@ import { getStarterTemplate } from '../../src/assets/readyMadeBoards';
 import { getStockContent } from '../../src/assets/stock/stockContent';
 import type { BoardOptions, ChildProfile } from '../../src/domain/types';
 import type { Services } from '../../src/services';
+import { openPlayer } from './boards';
 import { renderApp, type RenderAppOptions, type TestApp } from './renderApp';
 import { pressButton } from './userActions';
 
@@ -97,6 +98,6 @@ export async function openTimedSchedule(
       await seed?.(services, context);
     },
   });
-  await pressButton('Morning');
+  await openPlayer(app, 'Morning');
   return app;
 }

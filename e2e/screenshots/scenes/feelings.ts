@@ -4,10 +4,10 @@ import {
   controlPhone,
   loadSampleBoards,
   seedPreview,
+  waitForTapGuard,
 } from '../../support/previewPage';
 import type { Scene } from '../../support/scenes';
 
-const TAP_GUARD_MS = 500;
 const SIZE_STEP = ['How I feel', 'Angry', 'Next', 'Big, 4 of 5'];
 const SCALE = ['Quick check-in', 'Angry', 'Big, 4 of 5'];
 
@@ -17,7 +17,7 @@ async function pressControlsWithDelay(
 ): Promise<void> {
   for (const name of names) {
     await findControl(page, name).click();
-    await page.waitForTimeout(TAP_GUARD_MS);
+    await waitForTapGuard(page);
   }
 }
 
