@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ExternalFile } from '../adapters/fileExchange';
+import type { LibraryEntry } from '../domain/libraryRows';
 import type { ItemRole } from '../domain/types';
 
 export type TabRoutes = {
@@ -17,7 +18,8 @@ export type RootRoutes = {
   /** The two editors read what they edit from their draft stores. */
   BoardEditor: undefined;
   ItemEditor: undefined;
-  LibraryPicker: { role: ItemRole };
+  /** `selection` is a parameter, so that it outlives a lock. */
+  LibraryPicker: { role: ItemRole; selection?: readonly LibraryEntry[] };
   ReorderBoards: undefined;
   Profiles: undefined;
   /** Null adds a child. */

@@ -4,7 +4,6 @@ import { ClosedEditor } from '../components/ClosedEditor';
 import { LibraryBrowser } from '../components/LibraryBrowser';
 import { getRemainingItemCount } from '../domain/boardDraft';
 import { ROLE_CATEGORIES } from '../domain/itemDraft';
-import type { ItemContent } from '../domain/types';
 import { useOpenBoardItemEditor } from '../hooks/useOpenBoardItemEditor';
 import type { RootScreenProps } from '../navigation/routes';
 import { addBoardItems, useDraftStore } from '../store/draftStore';
@@ -15,15 +14,15 @@ export function LibraryPickerScreen({
   route,
 }: RootScreenProps<'LibraryPicker'>): ReactNode {
   const { t } = useTranslation();
-  const { role } = route.params;
+  const { role, selection = [] } = route.params;
   const draft = useDraftStore(state => state.board);
   const openItemEditor = useOpenBoardItemEditor();
 
-  function addContents(contents: ItemContent[]): void {
+  function addSelection(leaveScreen: () => void): void {
     // After a double tap, the first one has already left the screen.
     if (navigation.isFocused()) {
-      navigation.goBack();
-      addBoardItems(role, contents);
+      leaveScreen();
+      addBoardItems(role, selection);
     }
   }
 
@@ -35,8 +34,12 @@ export function LibraryPickerScreen({
       title={t('boardEditor.pickerTitle')}
       initialCategory={role === 'step' ? undefined : ROLE_CATEGORIES[role]}
       maxSelectionCount={getRemainingItemCount(draft.values, role)}
-      onPick={addContents}
-      onCreate={label => openItemEditor({ role, label })}
+      selection={selection}
+      onSelectionChange={entries =>
+        navigation.setParams({ selection: entries })
+      }
+      onAdd={() => addSelection(navigation.goBack)}
+      onCreate={label => addSelection(() => openItemEditor({ role, label }))}
       onBack={navigation.goBack}
     />
   );

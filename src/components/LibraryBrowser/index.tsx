@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LibraryEntry } from '../../domain/libraryRows';
-import type { ItemCategory, ItemContent } from '../../domain/types';
+import type { ItemCategory } from '../../domain/types';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
 import { showToast } from '../../store/toastStore';
@@ -17,8 +17,11 @@ interface LibraryBrowserProps {
   title: string;
   initialCategory?: ItemCategory;
   maxSelectionCount: number;
-  /** Receives copies, in the order in which they were selected. */
-  onPick(contents: ItemContent[]): void;
+  /** In the order in which the entries were selected. */
+  selection: readonly LibraryEntry[];
+  onSelectionChange(selection: readonly LibraryEntry[]): void;
+  onAdd(): void;
+  /** Called only while `selection` leaves room for the new item. */
   onCreate(label: string): void;
   onBack(): void;
 }
@@ -28,21 +31,20 @@ export function LibraryBrowser({
   title,
   initialCategory,
   maxSelectionCount,
-  onPick,
+  selection,
+  onSelectionChange,
+  onAdd,
   onCreate,
   onBack,
 }: LibraryBrowserProps): ReactNode {
   const { t } = useTranslation();
   const { isMainButtonInHeader } = useLayout();
   const paddingBottom = useBottomInset();
-  const [selection, setSelection] = useState<readonly LibraryEntry[]>([]);
   const selectedIds = selection.map(entry => entry.id);
 
-  function toggleEntry(entry: LibraryEntry): void {
-    if (selectedIds.includes(entry.id)) {
-      setSelection(selection.filter(({ id }) => id !== entry.id));
-    } else if (selection.length < maxSelectionCount) {
-      setSelection([...selection, entry]);
+  function runIfRoomLeft(action: () => void): void {
+    if (selection.length < maxSelectionCount) {
+      action();
     } else {
       showToast(
         t('library.selectionFull', { count: maxSelectionCount }),
@@ -51,14 +53,12 @@ export function LibraryBrowser({
     }
   }
 
-  function pickSelection(): void {
-    onPick(
-      selection.map(({ label, imageId, audioId }) => ({
-        label,
-        imageId,
-        audioId,
-      })),
-    );
+  function toggleEntry(entry: LibraryEntry): void {
+    if (selectedIds.includes(entry.id)) {
+      onSelectionChange(selection.filter(({ id }) => id !== entry.id));
+    } else {
+      runIfRoomLeft(() => onSelectionChange([...selection, entry]));
+    }
   }
 
   const addButton = selection.length > 0 && (
@@ -66,7 +66,7 @@ export function LibraryBrowser({
       label={t('library.add', { count: selection.length })}
       icon={Plus}
       size={isMainButtonInHeader ? 'compact' : 'regular'}
-      onPress={pickSelection}
+      onPress={onAdd}
     />
   );
   return (
@@ -87,7 +87,7 @@ export function LibraryBrowser({
           initialFilter={initialCategory}
           selectedIds={selectedIds}
           onPress={toggleEntry}
-          onCreate={onCreate}
+          onCreate={label => runIfRoomLeft(() => onCreate(label))}
         />
       </View>
     </Screen>
