@@ -1,4 +1,5 @@
 import { type BoardTemplate, filterByRole } from './boardTemplate';
+import { normalizeSize } from './feelingStatistics';
 import { MAX_ITEM_COUNTS } from './limits';
 import type { BoardOptions, BoardType, ItemOptions, ItemRole } from './types';
 
@@ -105,6 +106,15 @@ export function getActiveItems(
   return role === 'size' && options.sizeLevels === 3
     ? items.size.slice(THREE_LEVEL_OFFSET, THREE_LEVEL_OFFSET + 3)
     : items[role];
+}
+
+/** The shade, from 0 to 4, in which the child sees the size item `itemId`. */
+export function getSizeShadeIndex(values: BoardValues, itemId: string): number {
+  const { sizeLevels } = values.options;
+  const index = getActiveItems(values, 'size').findIndex(
+    ({ id }) => id === itemId,
+  );
+  return normalizeSize({ size: index + 1, sizeLevels }, 5) - 1;
 }
 
 /** True when a save would drop a size item that differs from its default. */

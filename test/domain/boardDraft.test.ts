@@ -6,6 +6,7 @@ import {
 import {
   createBoardValues,
   getActiveItems,
+  getSizeShadeIndex,
   upsertItem,
 } from '../../src/domain/boardDraft';
 import { createId } from '../../src/utils/createId';
@@ -34,6 +35,19 @@ test.each([3, 5] as const)(
     );
   },
 );
+
+test.each([
+  [3, [0, 2, 4]],
+  [5, [0, 1, 2, 3, 4]],
+] as const)('%i sizes have the shades %j', (sizeLevels, expectedIndexes) => {
+  const values = createValues('feelings', { sizeLevels });
+
+  expect(
+    getActiveItems(values, 'size').map(({ id }) =>
+      getSizeShadeIndex(values, id),
+    ),
+  ).toEqual(expectedIndexes);
+});
 
 test('three own sizes become the middle of five', () => {
   const sizeItems = getDefaultSizeItems(3).map((item, index) => ({

@@ -5,6 +5,7 @@ import { getDefaultSizeItems } from '../../assets/readyMadeBoards';
 import {
   type BoardValues,
   getActiveItems,
+  getSizeShadeIndex,
   hasInactiveCustomSizes,
 } from '../../domain/boardDraft';
 import { useOpenBoardItemEditor } from '../../hooks/useOpenBoardItemEditor';
@@ -49,7 +50,7 @@ export function SizeOptions({ values }: { values: BoardValues }): ReactNode {
             description={getAudioDetail(item.audioId).text}
             leading={
               <SizeSwatch
-                levelIndex={values.items.size.indexOf(item)}
+                levelIndex={getSizeShadeIndex(values, item.id)}
                 size={40}
               />
             }

@@ -2,7 +2,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type TextInput } from 'react-native';
-import { getItemKind } from '../../domain/boardDraft';
+import { getItemKind, getSizeShadeIndex } from '../../domain/boardDraft';
 import { hasChanges } from '../../domain/drafts';
 import {
   changeAudio,
@@ -51,11 +51,10 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
   const { t } = useTranslation();
   const { boardItem, values, initialValues } = draft;
   const boardType = useDraftStore(state => state.board?.values.options.type);
-  const sizeLevelIndex = useDraftStore(
-    state =>
-      state.board?.values.items.size.findIndex(
-        ({ id }) => id === boardItem?.id,
-      ) ?? null,
+  const sizeLevelIndex = useDraftStore(({ board }) =>
+    board && boardItem?.role === 'size'
+      ? getSizeShadeIndex(board.values, boardItem.id)
+      : null,
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const scrollView = useRef<ScrollView>(null);
@@ -121,10 +120,7 @@ export function ItemForm({ draft, onBack }: ItemFormProps): ReactNode {
         <Columns
           first={
             <>
-              <ItemPreview
-                content={values}
-                sizeLevelIndex={isSize ? sizeLevelIndex : null}
-              />
+              <ItemPreview content={values} sizeLevelIndex={sizeLevelIndex} />
               <TextField
                 ref={labelInput}
                 label={t('itemEditor.label')}
