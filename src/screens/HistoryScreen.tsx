@@ -54,7 +54,7 @@ function ChildHistory({ profileId, title }: ChildHistoryProps): ReactNode {
     () => ({ filter: { profileId, boardId }, dayCount, todayStart }),
     [boardId, dayCount, profileId, todayStart],
   );
-  const entriesQuery = useEntriesByDay(period.filter);
+  const entriesQuery = useEntriesByDay(period);
   const statisticsQuery = useHistoryStatistics(period);
   const { data: days } = entriesQuery;
   const { data: statistics } = statisticsQuery;

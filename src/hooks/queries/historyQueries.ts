@@ -35,12 +35,14 @@ function groupPagesByDay({ pages }: InfiniteData<EntryPage>): DayGroup[] {
   return groupEntriesByDay(pages.flatMap(page => page.entries));
 }
 
-export function useEntriesByDay(
-  filter: HistoryFilter,
-): UseInfiniteQueryResult<DayGroup[]> {
+/** `todayStart` is in the query key, so that a new time zone regroups the days. */
+export function useEntriesByDay({
+  filter,
+  todayStart,
+}: HistoryWindow): UseInfiniteQueryResult<DayGroup[]> {
   const { history } = useServices();
   return useInfiniteQuery({
-    queryKey: [...historyKeys.all, 'entries', filter],
+    queryKey: [...historyKeys.all, 'entries', filter, todayStart],
     queryFn: ({ pageParam }) => history.getEntryPage(filter, pageParam),
     initialPageParam: null as EntryPage['nextCursor'],
     getNextPageParam: page => page.nextCursor,

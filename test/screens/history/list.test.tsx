@@ -7,6 +7,7 @@ import {
   seedHistory,
 } from '../../support/historyData';
 import { settle } from '../../support/settle';
+import { setTimeZone } from '../../support/time';
 import { findButton, pressButton } from '../../support/userActions';
 
 test('the list includes entries from before the window', async () => {
@@ -81,4 +82,14 @@ test('a board with no entries offers all boards', async () => {
   await pressButton('Show all boards');
 
   expect(screen.getByText('Angry, 4 of 5')).toBeOnTheScreen();
+});
+
+test('the day headings follow a new time zone', async () => {
+  const app = await renderHistory([{ createdAt: Date.UTC(2027, 2, 8, 12) }]);
+
+  await app.backgroundApp();
+  setTimeZone('America/New_York');
+  await app.resumeApp();
+
+  expect(screen.getByText('Monday, March 8')).toBeOnTheScreen();
 });
