@@ -85,7 +85,12 @@ export function useScaleSelection(
 
   useOnResume(() => {
     const backgroundMs = clock.getTime() - backgroundedAt.current;
-    if (backgroundMs >= SELECTION_TIMEOUT_MS && !isFinished) {
+    if (backgroundMs < SELECTION_TIMEOUT_MS || isFinished) {
+      return;
+    }
+    if (isError) {
+      saveSelection({ onSuccess: () => clearSelection(store) });
+    } else {
       clearSelection(store);
     }
   });

@@ -126,6 +126,18 @@ describe('leaving early', () => {
     ]);
   });
 
+  test('a save that failed in the background is retried before the scale is cleared', async () => {
+    const app = await renderScale('Angry', SIZE);
+    app.phone.setStorageFull(true);
+    await app.backgroundApp();
+    await app.advanceTime(10 * 60_000);
+    app.phone.setStorageFull(false);
+
+    await app.resumeApp();
+
+    expect(listSavedEntries(app)).toMatchObject([{ feelingLabel: 'Angry' }]);
+  });
+
   test('another feeling after the background leaves the saved entry as it was', async () => {
     const app = await renderScale('Angry', SIZE);
     await app.backgroundApp();
