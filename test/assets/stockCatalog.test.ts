@@ -121,6 +121,10 @@ describe('stock synonyms', () => {
     ['maths', 'Math'],
     ['mum', 'Mom'],
     ['xray', 'X-ray'],
+    ['tshirt', 'Shirt'],
+    ['washing hands', 'Wash hands'],
+    ['brushing teeth', 'Brush teeth'],
+    ['getting dressed', 'Get dressed'],
   ])('finds by "%s" the item "%s"', (query, expectedLabel) => {
     expect(searchItems(items, query).map(item => item.label)).toContain(
       expectedLabel,
