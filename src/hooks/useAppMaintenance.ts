@@ -5,6 +5,7 @@ import { useThemeStore } from '../store/themeStore';
 import { runDetached } from '../utils/logError';
 import { useSettings } from './queries/settingsQueries';
 import { useDailyResetCheck } from './useDailyResetCheck';
+import { useDailyResetPolling } from './useDailyResetPolling';
 import { useOnResume } from './useOnResume';
 import { useServices } from './useServices';
 
@@ -17,6 +18,7 @@ export function useAppMaintenance(): void {
   const { theme } = useSettings();
 
   useOnResume(useDailyResetCheck());
+  useDailyResetPolling();
 
   useEffect(() => useThemeStore.setState({ preference: theme }), [theme]);
 

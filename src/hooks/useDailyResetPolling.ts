@@ -3,14 +3,11 @@ import { useDailyResetCheck } from './useDailyResetCheck';
 
 const POLL_INTERVAL_MS = 60_000;
 
-/** Resets a board that stays open in the foreground overnight. */
-export function useDailyResetPolling(isEnabled: boolean): void {
+/** Resets the boards of an app that stays in the foreground overnight. */
+export function useDailyResetPolling(): void {
   const checkDailyResets = useDailyResetCheck();
   useEffect(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
     const interval = setInterval(checkDailyResets, POLL_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [checkDailyResets, isEnabled]);
+  }, [checkDailyResets]);
 }

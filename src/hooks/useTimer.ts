@@ -42,13 +42,12 @@ export function useChosenItemId(boardId: string): string | null {
   );
 }
 
-/** The step whose timer is running, paused or finished. */
+/** The step whose timer is running or paused, or has reached zero. */
 export function useTimedStepId(boardId: string): string | null {
   return useStore(
     useServices().timers.store,
     ({ timers }) =>
-      timers.find(timer => timer.boardId === boardId && timer.state !== 'idle')
-        ?.stepItemId ?? null,
+      timers.find(timer => timer.boardId === boardId)?.stepItemId ?? null,
   );
 }
 

@@ -28,7 +28,7 @@ export function HomeScreen(): ReactNode {
 
   const openPlayer = useCallback(
     ({ id }: BoardSummary) => {
-      // A tablet on the wall can stay in the foreground all night.
+      // The next poll could clear a step that the child finishes before it.
       checkDailyResets();
       navigation.navigate('Player', { boardId: id });
     },

@@ -23,7 +23,6 @@ import {
 } from '../domain/schedule';
 import { getStockAudioId } from '../domain/stockIds';
 import type { BoardWithItems } from '../domain/types';
-import { useDailyResetPolling } from '../hooks/useDailyResetPolling';
 import { useLayout } from '../hooks/useLayout';
 import { useScheduleActions } from '../hooks/useScheduleActions';
 import { useTimedStepId } from '../hooks/useTimer';
@@ -37,16 +36,17 @@ export function SchedulePlayerScreen({
   const { isWide } = useLayout();
   const playVoice = useVoice();
   const actions = useScheduleActions(board.id, playVoice);
-  const isResetDaily = board.resetPolicy === 'daily';
-  const dayStart = isResetDaily
-    ? getRoutineDayStart(board.lastResetAt ?? 0)
-    : null;
-  useDailyResetPolling(isResetDaily);
+  const dayStart =
+    board.resetPolicy === 'daily'
+      ? getRoutineDayStart(board.lastResetAt ?? 0)
+      : null;
 
   const steps = filterByRole(items, 'step');
   const rewards = filterByRole(items, 'choice');
   const reward = findReward(rewards, board.rewardItemId);
   const timedStepId = useTimedStepId(board.id);
+  // An edit can bring the choice back mid-routine, where it must not hide a timer.
+  const isPickingReward = rewards.length > 0 && !reward && timedStepId === null;
   const { currentStep, nextSteps, finishedSteps } = getScheduleView(
     promoteTimedStep(steps, timedStepId),
     board.visibleStepCount,
@@ -54,6 +54,9 @@ export function SchedulePlayerScreen({
 
   // When the routine moves on, say what comes next; opening the board is silent.
   const speakProgress = useEffectEvent(() => {
+    if (isPickingReward) {
+      return;
+    }
     const thenAudioId = (nextSteps[0] ?? reward)?.audioId;
     if (!currentStep) {
       playVoice(getStockAudioId('prompt_all_done'), reward?.audioId ?? null);
@@ -94,7 +97,7 @@ export function SchedulePlayerScreen({
     [dayStart, playVoice],
   );
 
-  if (rewards.length > 0 && !reward) {
+  if (isPickingReward) {
     return (
       <RewardPicker
         title={board.name}

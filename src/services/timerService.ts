@@ -176,7 +176,9 @@ export function createTimerService(
         alerts.stopFinishAlert(boardId);
         const timer = getTimers().find(other => other.boardId === boardId);
         if (timer?.state === 'finished') {
-          storage.stageTimer(createIdleTimer(boardId));
+          // The step stays current until the child finishes it.
+          const { stepItemId } = timer;
+          storage.stageTimer({ ...createIdleTimer(boardId), stepItemId });
         }
       });
       await reconcile();

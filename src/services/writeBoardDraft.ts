@@ -4,12 +4,12 @@ import {
   type DraftItem,
   getActiveItems,
 } from '../domain/boardDraft';
-import { buildBoardRow } from '../domain/boardTemplate';
-import { NO_PROGRESS } from '../domain/schedule';
+import { buildBoardRow, filterByRole } from '../domain/boardTemplate';
+import { findReward, NO_PROGRESS } from '../domain/schedule';
 import {
-  type Board,
   type BoardItem,
   type BoardOptions,
+  type BoardWithItems,
   ITEM_ROLES,
 } from '../domain/types';
 import { readBoard } from './boardService';
@@ -43,7 +43,7 @@ async function writeItems(
 
 async function updateBoard(
   { boards, timers }: Repositories,
-  board: Board,
+  { board, items }: BoardWithItems,
   options: BoardOptions,
   choices: readonly DraftItem[],
   now: number,
@@ -52,6 +52,10 @@ async function updateBoard(
     return choices.some(({ id }) => id === itemId) ? itemId : null;
   }
 
+  // Mid-routine, the child keeps a sole reward although more are added.
+  const rewardItemId = items.some(item => item.done)
+    ? findReward(filterByRole(items, 'choice'), board.rewardItemId)?.id
+    : board.rewardItemId;
   const isDailyResetTurnedOn =
     options.resetPolicy === 'daily' && board.resetPolicy !== 'daily';
   await boards.update(board.id, {
@@ -59,7 +63,7 @@ async function updateBoard(
     updatedAt: now,
     // An earlier `lastResetAt` would make today's progress due for a reset.
     lastResetAt: isDailyResetTurnedOn ? now : board.lastResetAt,
-    rewardItemId: keepExistingChoice(board.rewardItemId),
+    rewardItemId: keepExistingChoice(rewardItemId ?? null),
   });
 
   const timer = (await timers.listAll()).find(
@@ -82,13 +86,7 @@ export async function writeBoardDraft(
   const options = { ...values.options, name: values.options.name.trim() };
   const stored = await readBoard(repositories, boardId);
   if (stored) {
-    await updateBoard(
-      repositories,
-      stored.board,
-      options,
-      values.items.choice,
-      now,
-    );
+    await updateBoard(repositories, stored, options, values.items.choice, now);
   } else {
     const sortIndex = await repositories.boards.getNextSortIndex(profileId);
     await repositories.boards.insert([

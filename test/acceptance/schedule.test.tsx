@@ -11,6 +11,7 @@ import {
   getStepLabels,
   queryAnimation,
   renderPlayer,
+  renderWithBoards,
   resetSchedule,
   TAP_GUARD_MS,
 } from '../support/boards';
@@ -47,6 +48,17 @@ describe('finishing steps', () => {
     expect(app.phone.audioPlayer.playedNames.at(-1)).toBe(
       'prompt_all_done.m4a',
     );
+  });
+
+  test('a burst of taps on a Home card finishes no step', async () => {
+    const app = await renderWithBoards(buildSchedule());
+
+    await pressButton('Morning');
+    await app.advanceTime(150);
+    await pressButton('Finish Wake up');
+    await app.advanceTime(TAP_GUARD_MS);
+
+    expect(getStepLabels('all-done')).toEqual([]);
   });
 
   test('five quick taps on the check mark finish one step', async () => {
@@ -189,6 +201,17 @@ describe('rewards', () => {
     await resetSchedule();
 
     expect(screen.getByText('Pick your reward')).toBeOnTheScreen();
+  });
+
+  test('after Reset, the question is spoken and not the first step', async () => {
+    const app = await chooseBubbles();
+    await finishSteps(app, 'Wake up');
+
+    await resetSchedule();
+
+    expect(app.phone.audioPlayer.playedNames.at(-1)).toBe(
+      'prompt_pick_reward.m4a',
+    );
   });
 });
 

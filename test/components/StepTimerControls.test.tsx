@@ -1,5 +1,5 @@
 import { getDoneProgress } from '../../src/domain/schedule';
-import { finishSteps } from '../support/boards';
+import { finishSteps, getStepLabels } from '../support/boards';
 import { openTimedSchedule } from '../support/timer';
 import {
   longPressButton,
@@ -32,6 +32,18 @@ test('a step stays current with its running timer when an earlier step is put ba
   await longPressButton('Brush teeth, done');
 
   expect(queryButton('Pause')).toBeOnTheScreen();
+});
+
+test('a step stays ahead of one that was put back after its timer has ended', async () => {
+  const app = await openTimedSchedule();
+  await finishSteps(app, 'Brush teeth');
+  await pressButton('Start timer');
+  await longPressButton('Brush teeth, done');
+  await app.advanceTime(15_000);
+
+  await pressButton('Done');
+
+  expect(getStepLabels('to-do').at(-1)).toMatch(/^Brush teeth/);
 });
 
 test('a start that arrives after its step was finished schedules nothing', async () => {

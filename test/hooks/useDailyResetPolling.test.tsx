@@ -1,11 +1,12 @@
-import { finishSteps, getStepLabels } from '../support/boards';
+import { screen } from '@testing-library/react-native';
+import { finishSteps, getStepLabels, openPlayer } from '../support/boards';
 import {
   buildSchedule,
   buildStockItems,
   STEP_KEYS,
 } from '../support/boardTemplates';
 import { renderApp } from '../support/renderApp';
-import { pressButton, pressButtons, queryButton } from '../support/userActions';
+import { pressButtons, queryButton } from '../support/userActions';
 
 const TWO_MINUTES_MS = 120_000;
 
@@ -19,7 +20,7 @@ async function renderBeforeReset(items = buildStockItems('step', STEP_KEYS)) {
         buildSchedule({ resetPolicy: 'daily' }, items),
       ),
   });
-  await pressButton('Morning');
+  await openPlayer(app, 'Morning');
   return app;
 }
 
@@ -34,6 +35,16 @@ test('a board that stays open is reset after 03:00', async () => {
     'Breakfast',
     'Brush teeth',
   ]);
+});
+
+test('Home shows the reset while it stays open', async () => {
+  const app = await renderBeforeReset();
+  await finishSteps(app, 'Wake up');
+  await app.pressBack();
+
+  await app.advanceTime(TWO_MINUTES_MS);
+
+  expect(screen.getByText('3 steps')).toBeOnTheScreen();
 });
 
 test('the reset does not speak the first step', async () => {
