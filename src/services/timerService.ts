@@ -13,6 +13,10 @@ import {
 import { logError, runDetached } from '../utils/logError';
 import type { CaptureService } from './captureService';
 import type { CoreServices } from './coreServices';
+import {
+  type AlertPermissionService,
+  createAlertPermissionService,
+} from './timer/alertPermissionService';
 import { createNotificationRegistry } from './timer/notificationRegistry';
 import {
   createTimerAlertService,
@@ -29,6 +33,7 @@ interface TimerSnapshot {
 /** An action that rejects has changed neither the timer nor its notification. */
 export interface TimerService {
   alerts: TimerAlertService;
+  permissions: AlertPermissionService;
   /** The timers as of the last `reconcile`. */
   store: StoreApi<TimerSnapshot>;
   /** Reconciles now, on each lifecycle change and whenever a timer needs it. */
@@ -55,7 +60,8 @@ export function createTimerService(
   const { appLifecycle, clock, notificationScheduler } = core.adapters;
   const mutex = new Mutex();
   const store = createStore<TimerSnapshot>(() => ({ timers: [] }));
-  const alerts = createTimerAlertService(core, capture);
+  const permissions = createAlertPermissionService(core);
+  const alerts = createTimerAlertService(core, capture, permissions);
   const notifications = createNotificationRegistry(notificationScheduler);
   const storage = createTimerStorage(core.database);
   const reconcileTimers = createTimerReconciler(core, {
@@ -124,6 +130,7 @@ export function createTimerService(
 
   return {
     alerts,
+    permissions,
     store,
     reconcile,
 
@@ -148,7 +155,7 @@ export function createTimerService(
 
     async startTimer(target) {
       // The dialog can stay open for long, so `endsAt` is computed after it.
-      await alerts.requestPermission();
+      await permissions.requestPermission();
       await changeTimer(target.boardId, async (timer, { items }) => {
         const boardItems = await items.listByBoard(target.boardId);
         const step = boardItems.find(({ id }) => id === target.stepItemId);

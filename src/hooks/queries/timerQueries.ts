@@ -27,12 +27,12 @@ export function useTimerMutation(): UseMutationResult<
 
 /** Read again on resume, because the system settings can change them. */
 export function useAlertPermissions(): UseQueryResult<AlertPermissions> {
-  const { alerts } = useServices().timers;
+  const { permissions } = useServices().timers;
   const { timerSound } = useSettings();
   const query = useQuery({
     // Android has one channel per sound, and each can be blocked.
     queryKey: [...PERMISSIONS_KEY, timerSound],
-    queryFn: alerts.getPermissions,
+    queryFn: permissions.getPermissions,
     placeholderData: previous => previous,
   });
   useOnResume(query.refetch);
@@ -44,9 +44,9 @@ export function useAlertPermissions(): UseQueryResult<AlertPermissions> {
  * it when an adult adds a timer, so that the child does not meet it at Start.
  */
 export function useRequestAlertPermission(): () => void {
-  const { alerts } = useServices().timers;
+  const { permissions } = useServices().timers;
   return useMutation({
-    mutationFn: alerts.requestPermission,
+    mutationFn: permissions.requestPermission,
     meta: { invalidates: [PERMISSIONS_KEY] },
   }).mutate;
 }
@@ -64,9 +64,9 @@ export function useEnableAlertPermission(): UseMutationResult<
       if (name === 'exactAlarms') {
         return adapters.notificationScheduler.openExactAlarmSettings();
       }
-      const { notifications } = await timers.alerts.getPermissions();
+      const { notifications } = await timers.permissions.getPermissions();
       return notifications === 'undetermined'
-        ? timers.alerts.requestPermission()
+        ? timers.permissions.requestPermission()
         : adapters.notificationScheduler.openNotificationSettings();
     },
     meta: {

@@ -1,4 +1,3 @@
-import type { AlertPermissions } from '../../adapters/notificationScheduler';
 import { getTimerSoundAsset } from '../../assets/timerSounds';
 import { getStockAudioId } from '../../domain/stockIds';
 import type { MediaSource, TimerSound, WaitTimer } from '../../domain/types';
@@ -7,6 +6,7 @@ import { logError, runDetached } from '../../utils/logError';
 import type { AudioService, Playback } from '../audioService';
 import type { CaptureService } from '../captureService';
 import type { CoreServices } from '../coreServices';
+import type { AlertPermissionService } from './alertPermissionService';
 import {
   getSoundContent,
   readNotificationContent,
@@ -28,11 +28,8 @@ interface AlertOptions {
   hasVoice: boolean;
 }
 
-/** The sound at zero, and the permissions that its notification needs. */
+/** The sound at zero. */
 export interface TimerAlertService {
-  getPermissions(): Promise<AlertPermissions>;
-  /** Shows the system dialog if the user has not answered it. Never rejects. */
-  requestPermission(): Promise<void>;
   /** Those of `timers` whose notification is not known to have sounded. Never rejects. */
   findSilentTimers(timers: readonly WaitTimer[]): Promise<WaitTimer[]>;
   /**
@@ -62,43 +59,15 @@ export function createTimerAlertService(
     database,
     media,
     settings,
-    systemUi,
   }: CoreServices,
   capture: CaptureService,
+  permissions: AlertPermissionService,
 ): TimerAlertService {
   let finishAlert: { boardIds: string[]; playback: Playback } | null = null;
   let hasFailedSoundAlert = false;
-  let permissionRequest: Promise<void> | null = null;
 
   async function getSound(): Promise<TimerSound> {
     return (await settings.getSettings()).timerSound;
-  }
-
-  async function getPermissions(): Promise<AlertPermissions> {
-    return scheduler.getPermissions(await getSound());
-  }
-
-  async function areNotificationsGranted(): Promise<boolean> {
-    return (await getPermissions()).notifications === 'granted';
-  }
-
-  async function showPermissionDialog(): Promise<void> {
-    try {
-      // Android reports `denied` before the first request too.
-      if (!(await areNotificationsGranted())) {
-        await systemUi.runWithSystemUi(() => scheduler.requestPermission());
-      }
-    } catch (error) {
-      logError('NotificationScheduler.requestPermission', error);
-    }
-  }
-
-  /** On Android, Notifee never settles a request that a second one overlaps. */
-  function requestPermission(): Promise<void> {
-    permissionRequest ??= showPermissionDialog().finally(() => {
-      permissionRequest = null;
-    });
-    return permissionRequest;
   }
 
   async function hasSounded({ notificationId }: WaitTimer): Promise<boolean> {
@@ -161,9 +130,6 @@ export function createTimerAlertService(
   }
 
   return {
-    getPermissions,
-    requestPermission,
-
     async findSilentTimers(timers) {
       const soundedFlags = await Promise.all(timers.map(hasSounded));
       return timers.filter((_, index) => !soundedFlags[index]);
@@ -211,10 +177,10 @@ export function createTimerAlertService(
     },
 
     async runTestAlert() {
-      await requestPermission();
+      await permissions.requestPermission();
       const sound = await getSound();
       playAlert(getSoundSources(sound));
-      if (!(await areNotificationsGranted())) {
+      if (!(await permissions.areNotificationsGranted())) {
         return false;
       }
       await scheduler.schedule({
