@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { finishSteps, openPlayer, renderPlayer } from '../support/boards';
-import {
-  buildSchedule,
-  buildStockItems,
-  STEP_KEYS,
-} from '../support/boardTemplates';
+import { buildRewardSchedule } from '../support/boardTemplates';
 import { openBoardEditor } from '../support/editor';
 import {
   pressButton,
@@ -15,15 +11,13 @@ import {
 
 /** Timed steps, with Tablet as the only reward. */
 function renderSchedule() {
-  return renderPlayer(
-    buildSchedule({}, [
-      ...buildStockItems('step', STEP_KEYS).map(step => ({
-        ...step,
-        durationSeconds: 600,
-      })),
-      ...buildStockItems('choice', ['tablet']),
-    ]),
-  );
+  const { options, items } = buildRewardSchedule(['tablet']);
+  return renderPlayer({
+    options,
+    items: items.map(item =>
+      item.role === 'step' ? { ...item, durationSeconds: 600 } : item,
+    ),
+  });
 }
 
 async function addRewardAndReopen(app) {

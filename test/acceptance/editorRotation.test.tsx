@@ -1,9 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildSchedule,
-  buildStockItems,
-  STEP_KEYS,
-} from '../support/boardTemplates';
+import { buildRewardSchedule } from '../support/boardTemplates';
 import { renderBoardEditor } from '../support/editor';
 import {
   pressButton,
@@ -20,12 +16,7 @@ describe.each([
   ['portrait', LANDSCAPE, PORTRAIT],
 ])('a rotation to %s', (_orientation, initialSize, rotatedSize) => {
   async function renderEditor() {
-    const app = await renderBoardEditor(
-      buildSchedule({}, [
-        ...buildStockItems('step', STEP_KEYS),
-        ...buildStockItems('choice', ['bubbles']),
-      ]),
-    );
+    const app = await renderBoardEditor(buildRewardSchedule(['bubbles']));
     await app.resizeWindow(initialSize);
     return app;
   }

@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import {
-  buildSchedule,
-  buildStockItems,
-  STEP_KEYS,
-} from '../support/boardTemplates';
+import { buildRewardSchedule, buildSchedule } from '../support/boardTemplates';
 import {
   ALL_STEPS,
   finishSteps,
@@ -22,13 +18,6 @@ import {
 } from '../support/userActions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-function buildRewardSchedule(rewardKeys, options = {}) {
-  return buildSchedule(options, [
-    ...buildStockItems('step', STEP_KEYS),
-    ...buildStockItems('choice', rewardKeys),
-  ]);
-}
 
 describe('finishing steps', () => {
   test('acceptance 3: each step moves to All Done and the completion animation plays', async () => {

@@ -1,23 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { finishSteps, getStepLabels, openPlayer } from '../support/boards';
-import {
-  buildSchedule,
-  buildStockItems,
-  STEP_KEYS,
-} from '../support/boardTemplates';
+import { buildRewardSchedule } from '../support/boardTemplates';
 import { renderApp } from '../support/renderApp';
 import { pressButtons, queryButton } from '../support/userActions';
 
 const TWO_MINUTES_MS = 120_000;
 
 /** Opens a daily board at 02:59. */
-async function renderBeforeReset(items = buildStockItems('step', STEP_KEYS)) {
+async function renderBeforeReset(rewardKeys: string[] = []) {
   const app = await renderApp({
     now: new Date(2027, 2, 10, 2, 59).getTime(),
     seed: (services, { profileId }) =>
       services.boards.createBoard(
         profileId,
-        buildSchedule({ resetPolicy: 'daily' }, items),
+        buildRewardSchedule(rewardKeys, { resetPolicy: 'daily' }),
       ),
   });
   await openPlayer(app, 'Morning');
@@ -57,10 +53,7 @@ test('the reset does not speak the first step', async () => {
 });
 
 test('the reset does not ask for a reward aloud', async () => {
-  const app = await renderBeforeReset([
-    ...buildStockItems('step', STEP_KEYS),
-    ...buildStockItems('choice', ['read', 'draw']),
-  ]);
+  const app = await renderBeforeReset(['read', 'draw']);
   await pressButtons('Read', "Let's go");
   const playedCount = app.phone.audioPlayer.playedNames.length;
 

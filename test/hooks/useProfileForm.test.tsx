@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ProfileCard } from '../../src/components/ProfileCard';
 import { FOX } from '../support/boardTemplates';
 import { listMediaFiles } from '../support/editor';
@@ -6,7 +6,7 @@ import { seedPasscode, unlockWithPasscode } from '../support/lock';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/settle';
 import {
-  findButton,
+  doublePressButton,
   pressButton,
   pressButtons,
   typeText,
@@ -76,12 +76,8 @@ describe('saving a new child', () => {
 
   test('with a double tap adds one child', async () => {
     const app = await enterNewChild();
-    const button = await findButton('Save');
 
-    await settle(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doublePressButton('Save');
 
     expect(listAddedNames(app)).toEqual(['Fox']);
   });

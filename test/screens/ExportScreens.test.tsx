@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSampleChild } from '../../dev/sampleData';
 import {
   createBoardWithMedia,
@@ -12,7 +12,11 @@ import {
 } from '../support/lock';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/settle';
-import { findButton, pressButton, queryButton } from '../support/userActions';
+import {
+  doublePressButton,
+  pressButton,
+  queryButton,
+} from '../support/userActions';
 
 function renderWithBoard(seed?) {
   return renderApp({
@@ -87,12 +91,8 @@ test('leaving while the file is made opens no share sheet and leaves no file', a
 
 test('a double tap shares once', async () => {
   const { phone } = await renderShareScreen();
-  const button = await findButton('Share');
 
-  await settle(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doublePressButton('Share');
 
   expect(phone.fileExchange.sharedFiles).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listBoardNames, readFixture } from '../support/archive';
 import { holdFileWrites } from '../support/holdFileWrites';
 import {
@@ -9,7 +9,11 @@ import {
 } from '../support/lock';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/settle';
-import { findButton, pressButton, queryButton } from '../support/userActions';
+import {
+  doublePressButton,
+  pressButton,
+  queryButton,
+} from '../support/userActions';
 
 async function renderImportScreen(file = readFixture(), options = {}) {
   const app = await renderApp(options);
@@ -52,12 +56,8 @@ test('going back removes the temporary files', async () => {
 
 test('a double tap imports once', async () => {
   const { phone } = await renderImportScreen();
-  const button = await findButton('Import');
 
-  await settle(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doublePressButton('Import');
 
   expect(listBoardNames(phone)).toEqual(['Swim lesson']);
 });

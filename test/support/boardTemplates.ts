@@ -32,6 +32,17 @@ export function buildSchedule(
   };
 }
 
+/** `buildSchedule`'s default steps, with the stock items of `rewardKeys` as rewards. */
+export function buildRewardSchedule(
+  rewardKeys: string[],
+  options: Partial<BoardOptions> = {},
+): BoardTemplate {
+  return buildSchedule(options, [
+    ...buildStockItems('step', STEP_KEYS),
+    ...buildStockItems('choice', rewardKeys),
+  ]);
+}
+
 /** The options of a second child. */
 export const FOX = {
   name: 'Fox',

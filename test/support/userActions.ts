@@ -21,6 +21,15 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await settle();
 }
 
+/** Both presses arrive before the next render. */
+export async function doublePressButton(name: string | RegExp): Promise<void> {
+  const button = await findButton(name);
+  await settle(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function longPressButton(name: string | RegExp): Promise<void> {
   fireEvent(await findButton(name), 'longPress');
   await settle();
