@@ -101,7 +101,7 @@ export function useProfileForm(profileId: string | null): ProfileForm {
       message: t('profiles.deleteMessage', {
         boards: t('profiles.boardCount', { count: boardCount }),
         entries: t('profiles.entryCount', { count: entryCount }),
-        libraryItems: t('profiles.libraryItemCount', {
+        libraryItems: t('share.counts.libraryItems', {
           count: libraryItemCount,
         }),
       }),

@@ -26,6 +26,12 @@ async function findOutcome(id: string): Promise<Outcome | undefined> {
   );
 }
 
+async function storeOutcome(id: string, outcome: Outcome): Promise<void> {
+  outcomes.set(id, outcome);
+  await fileStorage.createDirectory(getMarkerDirectory());
+  await fileStorage.writeText(`${getMarkerDirectory()}/${id}.${outcome}`, '');
+}
+
 async function waitForOutcome(id: string): Promise<Outcome | undefined> {
   for (
     let elapsedMs = 0;
@@ -51,10 +57,7 @@ export async function recordOutcome({
   }
   const settings = await notifee.getNotificationSettings();
   const isAllowed = await isSoundAllowed(settings, android?.channelId);
-  const outcome = isAllowed ? 'sounded' : 'muted';
-  outcomes.set(id, outcome);
-  await fileStorage.createDirectory(getMarkerDirectory());
-  await fileStorage.writeText(`${getMarkerDirectory()}/${id}.${outcome}`, '');
+  await storeOutcome(id, isAllowed ? 'sounded' : 'muted');
 }
 
 /** iOS reports no delivery in the background, so a mute is recorded at scheduling. */
@@ -63,7 +66,7 @@ export async function recordIosMute(id: string): Promise<void> {
     Platform.OS === 'ios' &&
     !(await isSoundAllowed(await notifee.getNotificationSettings()))
   ) {
-    await recordOutcome({ id });
+    await storeOutcome(id, 'muted');
   }
 }
 

@@ -21,7 +21,7 @@ interface LibraryBrowserProps {
   selection: readonly LibraryEntry[];
   onSelectionChange(selection: readonly LibraryEntry[]): void;
   onAdd(): void;
-  /** Called only while `selection` leaves room for the new item. */
+  /** Called only while `selection` is shorter than `maxSelectionCount`. */
   onCreate(label: string): void;
   onBack(): void;
 }
@@ -42,7 +42,7 @@ export function LibraryBrowser({
   const paddingBottom = useBottomInset();
   const selectedIds = selection.map(entry => entry.id);
 
-  function runIfRoomLeft(action: () => void): void {
+  function runIfBelowLimit(action: () => void): void {
     if (selection.length < maxSelectionCount) {
       action();
     } else {
@@ -57,7 +57,7 @@ export function LibraryBrowser({
     if (selectedIds.includes(entry.id)) {
       onSelectionChange(selection.filter(({ id }) => id !== entry.id));
     } else {
-      runIfRoomLeft(() => onSelectionChange([...selection, entry]));
+      runIfBelowLimit(() => onSelectionChange([...selection, entry]));
     }
   }
 
@@ -87,7 +87,7 @@ export function LibraryBrowser({
           initialFilter={initialCategory}
           selectedIds={selectedIds}
           onPress={toggleEntry}
-          onCreate={label => runIfRoomLeft(() => onCreate(label))}
+          onCreate={label => runIfBelowLimit(() => onCreate(label))}
         />
       </View>
     </Screen>
